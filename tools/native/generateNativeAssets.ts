@@ -1,0 +1,5 @@
+import { copyFonts } from './assets/copyFonts';
+import { writeLicenses } from './assets/writeLicenses';
+
+copyFonts();
+writeLicenses();
