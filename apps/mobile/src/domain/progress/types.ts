@@ -1,0 +1,22 @@
+export type ItemType = 'character' | 'word';
+
+export type ExerciseType = 'recognise' | 'reverse' | 'trace' | 'free' | 'class' | 'tone' | 'fonts';
+
+export interface ItemReference {
+  itemType: ItemType;
+  itemId: string;
+}
+
+export interface DailyActivity {
+  /** The local calendar date, as yyyy-MM-dd. */
+  date: string;
+  answerCount: number;
+}
+
+export interface Activity {
+  todayCount: number;
+  /** In days. Yesterday's streak still counts until today ends. */
+  streakLength: number;
+  /** Oldest first, ending with today. */
+  lastSevenDays: DailyActivity[];
+}

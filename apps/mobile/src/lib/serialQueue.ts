@@ -1,0 +1,11 @@
+type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in call order, whether or not they reject. */
+export function createSerialQueue(): Enqueue {
+  let tail: Promise<unknown> = Promise.resolve();
+  return task => {
+    const result = tail.then(task);
+    tail = result.catch(() => undefined);
+    return result;
+  };
+}
