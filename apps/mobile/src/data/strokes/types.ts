@@ -30,3 +30,11 @@ export interface StrokeTemplate {
   /** The dotted circle that stands for a consonant. It is displayed and never scored. */
   placeholder: { center: Point; radius: number } | null;
 }
+
+/** The authored form of one code point. */
+export interface GlyphDefinition {
+  /** One path a stroke, in Sarabun Regular's font units with y pointing up. See `samplePath`. */
+  paths: string[];
+  firstLoop: TemplatePart['firstLoop'];
+  disputedStrokeIndices?: number[];
+}
