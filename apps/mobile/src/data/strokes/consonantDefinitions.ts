@@ -67,8 +67,8 @@ export const CONSONANT_DEFINITIONS: Record<string, GlyphDefinition> = {
   ฉ: {
     firstLoop: 'clockwise',
     paths: [
-      `M200 278 O131 278 -360 C200 210 162 170 162 25 C230 95 325 163 414 163 O414 92 -270
-       C343 185 453 190 453 305 V410 C453 500 385 551 272 551 C165 551 92 510 76 440`,
+      `M200 278 O131 278 -360 C200 215 170 190 170 110 V25 C235 95 330 163 420 163 O420 92 -270
+       C349 178 450 195 450 340 V400 C450 496 385 551 272 551 C165 551 92 510 76 440`,
     ],
   },
   ช: {
@@ -88,7 +88,7 @@ export const CONSONANT_DEFINITIONS: Record<string, GlyphDefinition> = {
   ฌ: {
     firstLoop: 'clockwise',
     paths: [
-      `M120 93 O190 93 -360 ${LEFT_STEM} C398 551 470 485 470 380 V94 O399 94 -270
+      `M120 92 O188 92 -360 ${LEFT_STEM} C398 551 470 485 470 380 V94 O399 94 -270
        C510 165 610 125 691 25 V551`,
     ],
   },
@@ -121,7 +121,7 @@ export const CONSONANT_DEFINITIONS: Record<string, GlyphDefinition> = {
       `M214 261 O147 261 -360 V115 C214 55 250 25 316 25 C382 25 419 55 419 115 V305
        C419 385 270 415 85 437 C92 510 135 555 205 555 C275 555 325 518 385 518
        C420 518 443 538 453 568`,
-      `M424 -140 O370 -140 -360 V-292 L327 -245 L262 -292 C220 -225 175 -177 110 -177
+      `M426 -136 O372 -136 -360 V-298 L330 -245 L262 -298 C220 -225 175 -177 110 -177
        C58 -177 26 -200 26 -236 C26 -270 55 -290 92 -290 C145 -290 170 -245 182 -200
        C192 -162 200 -125 222 -100`,
     ],
@@ -142,8 +142,8 @@ export const CONSONANT_DEFINITIONS: Record<string, GlyphDefinition> = {
   ณ: {
     firstLoop: 'clockwise',
     paths: [
-      `${INNER_HEAD} ${LEFT_STEM} C378 551 436 488 436 385 V25 C500 100 590 168 680 168
-       O680 95 -270 C607 190 716 200 716 320 V551`,
+      `${INNER_HEAD} ${LEFT_STEM} C378 551 436 488 436 385 V25 C500 100 595 166 686 166
+       O686 94 -270 C614 180 708 200 708 350 V551`,
     ],
   },
   ด: {
@@ -171,7 +171,7 @@ export const CONSONANT_DEFINITIONS: Record<string, GlyphDefinition> = {
   },
   น: {
     firstLoop: 'clockwise',
-    paths: [`${TOP_HEAD} V25 C275 95 390 168 485 168 O485 95 -270 C412 190 521 200 521 320 V551`],
+    paths: [`${TOP_HEAD} V25 C275 95 395 166 492 166 O492 94 -270 C420 180 514 200 514 350 V551`],
   },
   บ: {
     firstLoop: 'clockwise',
@@ -255,7 +255,7 @@ export const CONSONANT_DEFINITIONS: Record<string, GlyphDefinition> = {
   ห: {
     firstLoop: 'clockwise',
     paths: [
-      `${TOP_HEAD} V25 L380 315 C420 378 492 391 530 429 O478 481 270 C461 394 520 385 520 305
+      `${TOP_HEAD} V25 L320 225 C416 380 485 384 530 429 O478 481 270 C461 394 520 380 520 290
        V25`,
     ],
   },

@@ -6,8 +6,10 @@ const COMBINING_MARK_PATTERN = /^◌?([\u0E31\u0E34-\u0E3A\u0E47-\u0E4E])$/;
 
 // In font units.
 const BODY_HEIGHT = 576;
+/** Ink is thinner than the font, so the ruled lines move inward to touch it. */
+const RULED_LINE_INSET = 12;
 const PART_GAP = 120;
-const PLACEHOLDER_RADIUS = 180;
+const PLACEHOLDER_RADIUS = 150;
 const PLACEHOLDER_BOUNDS: Bounds = {
   minX: 0,
   maxX: 2 * PLACEHOLDER_RADIUS,
@@ -106,17 +108,17 @@ function computeRowLayout(glyph: string): GlyphLayout {
   );
   const width = items.length > 1 ? COMPOUND_WIDTH : GLYPH_EXTENT;
   const scale = Math.min(width / (maxX - minX), GLYPH_EXTENT / (maxY - minY));
-  const baselineY = 0.5 + (scale * (minY + maxY)) / 2;
+  const originY = 0.5 + (scale * (minY + maxY)) / 2;
   const placements = items.map(({ codePoint, offsetX }) => ({
     codePoint,
-    origin: { x: 0.5 + scale * (offsetX - (minX + maxX) / 2), y: baselineY },
+    origin: { x: 0.5 + scale * (offsetX - (minX + maxX) / 2), y: originY },
     scale,
   }));
   const placeholder = placements.find(({ codePoint }) => codePoint === PLACEHOLDER);
   return {
     placements: placements.filter(placement => placement !== placeholder),
-    baselineY,
-    bodyHeightY: baselineY - scale * BODY_HEIGHT,
+    baselineY: originY - scale * RULED_LINE_INSET,
+    bodyHeightY: originY - scale * (BODY_HEIGHT - RULED_LINE_INSET),
     placeholder: placeholder ? computePlaceholderCircle(placeholder) : null,
   };
 }

@@ -15,13 +15,12 @@ export const SIGN_DEFINITIONS: Record<string, GlyphDefinition> = {
   '฿': {
     firstLoop: null,
     paths: [
-      'M126 663 V37',
-      `M126 663 H285 C405 663 465 620 465 522 C465 425 405 370 285 370 H126 H295
+      `M126 37 V663 H285 C405 663 465 620 465 522 C465 425 405 370 285 370 H126 H295
        C425 370 494 315 494 205 C494 92 425 37 295 37 H126`,
       'M284 752 V663',
       'M284 37 V-62',
     ],
-    disputedStrokeIndices: [0, 1, 2, 3],
+    disputedStrokeIndices: [0, 1, 2],
   },
   ๆ: {
     firstLoop: 'clockwise',

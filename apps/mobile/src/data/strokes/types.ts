@@ -24,7 +24,7 @@ export interface StrokeTemplate {
   /** Centre lines in writing order and direction. */
   strokes: Stroke[];
   parts: TemplatePart[];
-  /** The y of each ruled line. A line can lie outside 0–1 for an enlarged mark. */
+  /** The y of each ruled line. A line can lie outside 0–1 for an enlarged glyph such as ๐. */
   baselineY: number;
   bodyHeightY: number;
   /** The dotted circle that stands for a consonant. It is displayed and never scored. */

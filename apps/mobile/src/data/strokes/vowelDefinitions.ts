@@ -5,7 +5,7 @@ const SARA_E = 'M120 95 O194 95 -360 V551';
 const SARA_I = `
   M-105 702 C-220 738 -360 755 -485 742 C-465 820 -400 868 -308 868
   C-205 868 -132 805 -105 702`;
-const SARA_II_STEM = 'M-105 932 V702';
+const SARA_II_STEM = 'M-105 942 V702';
 
 export const VOWEL_DEFINITIONS: Record<string, GlyphDefinition> = {
   ะ: {
@@ -43,7 +43,7 @@ export const VOWEL_DEFINITIONS: Record<string, GlyphDefinition> = {
   },
   'ื': {
     firstLoop: null,
-    paths: [SARA_I, SARA_II_STEM, 'M-231 936 V856'],
+    paths: [SARA_I, SARA_II_STEM, 'M-231 942 V856'],
   },
   'ุ': {
     firstLoop: 'clockwise',
