@@ -11,6 +11,7 @@ import {
   VOWEL_FORM_GLYPHS,
 } from '../../apps/mobile/src/data/strokes';
 import type { Stroke, StrokeTemplate } from '../../apps/mobile/src/data/strokes/types';
+import { type FontOutlines, readFontOutlines } from './fontOutlines';
 import { renderFontGlyph, renderGrid, renderStrokes } from './templateSvg';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../output/contact-sheet');
@@ -65,10 +66,10 @@ function renderStartDot([start]: Stroke, strokeIndex: number): string {
   </g>`;
 }
 
-function renderOverlayCell(template: StrokeTemplate): string {
+function renderOverlayCell(template: StrokeTemplate, outlines: FontOutlines): string {
   return [
     renderGuides(template),
-    renderFontGlyph(template.glyph, COLORS.font),
+    renderFontGlyph(template.glyph, outlines, COLORS.font),
     renderStrokes(template.strokes, COLORS.ink, CENTER_LINE_WIDTH),
     ...template.strokes.map(renderArrows),
     ...template.strokes.map(renderStartDot),
@@ -87,9 +88,13 @@ async function writePage(fileName: string, cells: string[]): Promise<void> {
 
 async function generateContactSheet(): Promise<void> {
   const templates = union(TEMPLATE_CODE_POINTS, VOWEL_FORM_GLYPHS).map(getStrokeTemplate);
+  const outlines = readFontOutlines();
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   for (const [index, page] of chunk(templates, CELLS_PER_PAGE).entries()) {
-    await writePage(`overlay-${index + 1}.png`, page.map(renderOverlayCell));
+    await writePage(
+      `overlay-${index + 1}.png`,
+      page.map(template => renderOverlayCell(template, outlines)),
+    );
     await writePage(`ink-${index + 1}.png`, page.map(renderInkCell));
   }
   console.log(`Wrote ${templates.length} templates to ${OUTPUT_DIRECTORY}`);

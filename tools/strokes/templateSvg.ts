@@ -1,18 +1,13 @@
-import { type Font, openSync } from 'fontkit';
-
 import { computeGlyphLayout } from '../../apps/mobile/src/data/strokes/glyphLayout';
 import type { Stroke } from '../../apps/mobile/src/data/strokes/types';
-
-const FONT_PATH = require.resolve('@expo-google-fonts/sarabun/400Regular/Sarabun_400Regular.ttf');
-const font = openSync(FONT_PATH) as Font;
+import type { FontOutlines } from './fontOutlines';
 
 /** Draws Sarabun's outlines for `glyph` in the coordinates of its template. */
-export function renderFontGlyph(glyph: string, color: string): string {
+export function renderFontGlyph(glyph: string, outlines: FontOutlines, color: string): string {
   return computeGlyphLayout(glyph)
     .placements.map(({ codePoint, origin, scale }) => {
-      const outline = font.glyphForCodePoint(codePoint.charCodeAt(0)).path.toSVG();
       const transform = `translate(${origin.x} ${origin.y}) scale(${scale} ${-scale})`;
-      return `<path d="${outline}" transform="${transform}" fill="${color}"/>`;
+      return `<path d="${outlines[codePoint]}" transform="${transform}" fill="${color}"/>`;
     })
     .join('');
 }
@@ -28,14 +23,15 @@ export function renderStrokes(strokes: Stroke[], color: string, width: number): 
 /** Builds an SVG document from `cells`, each drawn in a unit square that is `cellSize` pixels wide. */
 export function renderGrid(cells: string[], columnCount: number, cellSize: number): Buffer {
   const rowCount = Math.ceil(cells.length / columnCount);
-  const groups = cells.map(
+  const viewports = cells.map(
     (cell, index) =>
-      `<g transform="translate(${index % columnCount} ${Math.floor(index / columnCount)})">${cell}</g>`,
+      `<svg x="${index % columnCount}" y="${Math.floor(index / columnCount)}"
+        width="1" height="1">${cell}</svg>`,
   );
   return Buffer.from(
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${columnCount} ${rowCount}"
       width="${columnCount * cellSize}" height="${rowCount * cellSize}">
-      <rect width="${columnCount}" height="${rowCount}" fill="white"/>${groups.join('')}
+      <rect width="${columnCount}" height="${rowCount}" fill="white"/>${viewports.join('')}
     </svg>`,
   );
 }
