@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { ASSETS_DIRECTORY, MOBILE_DIRECTORY, NODE_MODULES_DIRECTORY } from '../projectPaths';
+import { writeJsonFile } from './writeOutputFile';
 
 interface LicensedAsset {
   name: string;
@@ -75,8 +76,5 @@ export function writeLicenses(): void {
     const licenseText = fs.readFileSync(licensePath, 'utf8').replaceAll('\r\n', '\n').trim();
     return { ...asset, licenseText };
   });
-  fs.writeFileSync(
-    path.join(MOBILE_DIRECTORY, 'src/data/licenses.json'),
-    `${JSON.stringify(licenses, null, 2)}\n`,
-  );
+  writeJsonFile(path.join(MOBILE_DIRECTORY, 'src/data/licenses.json'), licenses);
 }
