@@ -31,8 +31,8 @@ export const CONSONANT_CONCEPTS: Concept[] = [
     check: {
       question: 'Which sound ends this word?',
       thai: 'ปิด',
-      choices: ['d', 'n', 't'],
-      answerIndex: 2,
+      choices: ['d', 't', 'n'],
+      answerIndex: 1,
       explanation: 'At the end of a syllable ด is t: bpìt, “to close”.',
     },
   },
@@ -49,8 +49,8 @@ export const CONSONANT_CONCEPTS: Concept[] = [
     check: {
       question: 'How is this word read?',
       thai: 'กลาง',
-      choices: ['gà-laang', 'gaa-lang', 'glaang'],
-      answerIndex: 2,
+      choices: ['gà-laang', 'glaang', 'gaa-lang'],
+      answerIndex: 1,
       explanation: 'ก runs straight into ล. It means “middle”.',
     },
   },

@@ -82,8 +82,8 @@ export const VOWEL_CONCEPTS: Concept[] = [
     check: {
       question: 'How is this word read?',
       thai: 'เบา',
-      choices: ['bee-aa', 'baa', 'bao'],
-      answerIndex: 2,
+      choices: ['bee-aa', 'bao', 'baa'],
+      answerIndex: 1,
       explanation: 'เ◌า wraps around บ and is read as one vowel, ao. It means “light”.',
     },
   },
@@ -117,8 +117,8 @@ export const VOWEL_CONCEPTS: Concept[] = [
     check: {
       question: 'How is this word read?',
       thai: 'นม',
-      choices: ['nam', 'noom', 'nom'],
-      answerIndex: 2,
+      choices: ['nom', 'noom', 'nam'],
+      answerIndex: 0,
       explanation: 'No vowel is written, so a short o goes in between. It means “milk”.',
     },
   },
@@ -170,8 +170,8 @@ export const VOWEL_CONCEPTS: Concept[] = [
     check: {
       question: 'How is this word read?',
       thai: 'เปิด',
-      choices: ['bpìt', 'bpèet', 'bpə̀ət'],
-      answerIndex: 2,
+      choices: ['bpìt', 'bpə̀ət', 'bpèet'],
+      answerIndex: 1,
       explanation: 'เ◌ and ◌ิ together are the vowel əə. It means “to open”.',
     },
   },
