@@ -49,8 +49,9 @@ const FINAL_SOUND_BY_LETTER = indexByLetter<string>({
   o: 'ว',
 });
 
-export function isConsonant(letter: string): boolean {
-  return CLASS_BY_LETTER.has(letter);
+/** Whether `letter` is of the low class and has no high-class partner with the same sound. */
+export function isSonorant(letter: string): boolean {
+  return /^[งญณนมยรลวฬ]$/.test(letter);
 }
 
 /** The class of `letter`, or null if it is not one of the 44 consonants. */

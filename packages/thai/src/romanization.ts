@@ -1,7 +1,7 @@
 import type { Tone, VowelLength } from './types';
 
 /** The sounds of one syllable, in the letters of the app's romanization. */
-export interface Pronunciation {
+export interface Sounds {
   /** Initial consonant or cluster; empty for a glottal stop. */
   onset: string;
   /** Vowel quality in its short spelling: a, i, ʉ, u, e, ɛ, o, ɔ, ə, ia, ʉa or ua. */
@@ -9,6 +9,9 @@ export interface Pronunciation {
   length: VowelLength;
   /** Final sound, with `i` and `o` for the two glides; empty in an open syllable. */
   coda: string;
+}
+
+export interface Pronunciation extends Sounds {
   tone: Tone;
 }
 
@@ -28,12 +31,12 @@ const CODA_PATTERN = '([iou]?)((?:ng|ch|[ktpnmfsl])?s?)';
 const SYLLABLE = new RegExp(`^${ONSET_PATTERN}${NUCLEUS_PATTERN}${CODA_PATTERN}$`);
 
 /** Spells the vowel without a tone. A diphthong before a glide is not doubled: `uai`, `iao`. */
-export function formatNucleus({ nucleus, length, coda }: Omit<Pronunciation, 'tone'>): string {
+export function formatNucleus({ nucleus, length, coda }: Sounds): string {
   const isTriphthong = nucleus.length > 1 && (coda === 'i' || coda === 'o');
   return length === 'long' && !isTriphthong ? nucleus[0] + nucleus : nucleus;
 }
 
-export function formatCoda({ nucleus, coda }: Pronunciation): string {
+export function formatCoda({ nucleus, coda }: Sounds): string {
   return nucleus === 'i' && coda === 'o' ? 'u' : coda;
 }
 

@@ -1,31 +1,23 @@
 const ZERO_WIDTH_CHARACTERS = /[\u00AD\u200B-\u200F\u2060\uFEFF]/g;
 const THAI_TEXT = /^[\u0E00-\u0E7F ]+$/;
 const COMBINING_MARK = /^[\u0E31\u0E34-\u0E3A\u0E47-\u0E4E]$/;
-/** Everything stacked on one consonant, including ำ, and the า that may complete a typed ํ. */
-const MARK_SEQUENCE = /[\u0E31\u0E33-\u0E3A\u0E47-\u0E4E]+\u0E32?/g;
-
+/** The marks on one consonant, with the า that may complete a ํ among them. */
+const MARKS_BEFORE_SARA_AA = /[\u0E31\u0E34-\u0E3A\u0E47-\u0E4E]+\u0E32?/g;
+/** Two or more characters stacked on one consonant, counting ำ. */
+const MARK_STACK = /[\u0E31\u0E33-\u0E3A\u0E47-\u0E4E]{2,}/g;
+/** Upper and lower vowels, then tone marks and ์, then ำ. */
+const STACK_ORDER = [/[\u0E31\u0E34-\u0E3A\u0E47\u0E4D\u0E4E]/, /[\u0E48-\u0E4C]/, /\u0E33/];
 const NIKHAHIT = '\u0E4D';
-const SARA_AA = 'า';
-const SARA_AM = 'ำ';
-/** Marks that follow the upper and lower vowels: the four tone marks and ์. */
-const TOP_MARK = /[\u0E48-\u0E4C]/;
 
-function normalizeMarkSequence(sequence: string): string {
-  if (sequence.length === 1) {
-    return sequence;
-  }
-  const marks = new Set(sequence);
-  if (marks.has(NIKHAHIT) && marks.has(SARA_AA)) {
-    marks.delete(NIKHAHIT);
-    marks.delete(SARA_AA);
-    marks.add(SARA_AM);
-  }
-  const combiningMarks = [...marks].filter(isCombiningMark);
-  return [
-    ...combiningMarks.filter(mark => !TOP_MARK.test(mark)),
-    ...combiningMarks.filter(mark => TOP_MARK.test(mark)),
-    ...[SARA_AM, SARA_AA].filter(vowel => marks.has(vowel)),
-  ].join('');
+function composeSaraAm(marks: string): string {
+  return marks.endsWith('า') && marks.includes(NIKHAHIT)
+    ? `${marks.slice(0, -1).split(NIKHAHIT).join('')}ำ`
+    : marks;
+}
+
+function sortMarkStack(stack: string): string {
+  const marks = [...new Set(stack)];
+  return STACK_ORDER.flatMap(level => marks.filter(mark => level.test(mark))).join('');
 }
 
 /**
@@ -38,7 +30,8 @@ export function normalizeThaiText(text: string): string {
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/\u0E40\u0E40/g, 'แ')
-    .replace(MARK_SEQUENCE, normalizeMarkSequence);
+    .replace(MARKS_BEFORE_SARA_AA, composeSaraAm)
+    .replace(MARK_STACK, sortMarkStack);
 }
 
 /** Whether `text` is non-empty and holds only the Thai block (U+0E00 to U+0E7F) and spaces. */
