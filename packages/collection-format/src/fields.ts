@@ -8,7 +8,7 @@ import {
 } from './limits';
 
 /** SQLite bindings truncate text at U+0000, and UTF-8 cannot encode an unpaired surrogate. */
-const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 
 /**
  * `message` appears under a form field. `predicate` completes a sentence about a file, whose

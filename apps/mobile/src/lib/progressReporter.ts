@@ -1,22 +1,28 @@
 /** Receives the completed fraction, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
-const REPORT_COUNT = 50;
+const MAX_REPORT_COUNT = 50;
+const YIELD_INTERVAL_MS = 50;
 
 /**
- * Returns a function for a long loop to await after each item. At most `REPORT_COUNT` times, it
- * calls `onProgress` and yields to the event loop so that the screen can render and take touches.
+ * Returns a function for a long loop to await after each item. It calls `onProgress` at most
+ * `MAX_REPORT_COUNT` times, and yields to the event loop every `YIELD_INTERVAL_MS` so that the
+ * screen can render and take touches.
  */
 export function createProgressReporter(
   onProgress?: ProgressListener,
 ): (fraction: number) => Promise<void> {
   let lastStep = 0;
+  let lastYieldTime = Date.now();
   return async fraction => {
-    const step = Math.floor(fraction * REPORT_COUNT);
+    const step = Math.floor(fraction * MAX_REPORT_COUNT);
     if (step > lastStep) {
       lastStep = step;
       onProgress?.(fraction);
+    }
+    if (Date.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
       await new Promise<void>(resolve => setTimeout(resolve, 0));
+      lastYieldTime = Date.now();
     }
   };
 }

@@ -1,0 +1,15 @@
+import { createHash } from 'node:crypto';
+import { COMMON_WORD_COUNT, commonWordList } from './commonWordList';
+
+/** After an edit to commonWords.json, increment the list's version and append its new hash. */
+const CONTENT_HASHES = ['d2efb727d4f1ba4f2e93f0eb1ef6c6da9a1baec5a358d35af9c331253cf08cf1'];
+
+test('the content changes only together with the version', async () => {
+  const content = JSON.stringify(await commonWordList.loadWords());
+  expect(createHash('sha256').update(content).digest('hex')).toBe(CONTENT_HASHES.at(-1));
+  expect(commonWordList.version).toBe(CONTENT_HASHES.length);
+});
+
+test('COMMON_WORD_COUNT is the length of the list', async () => {
+  expect(await commonWordList.loadWords()).toHaveLength(COMMON_WORD_COUNT);
+});

@@ -1,0 +1,6 @@
+const PREVIOUS_MASTERY_WEIGHT = 0.7;
+const SCORE_WEIGHT = 0.3;
+
+export function calculateMastery(previousMastery: number, score: number): number {
+  return previousMastery * PREVIOUS_MASTERY_WEIGHT + score * SCORE_WEIGHT;
+}

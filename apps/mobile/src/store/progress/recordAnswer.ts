@@ -1,0 +1,120 @@
+import { toLocalDate } from '../../domain/progress/activity';
+import { calculateMastery } from '../../domain/progress/mastery';
+import { scheduleReview, type ReviewCard } from '../../domain/progress/reviewSchedule';
+import { createUuid } from '../../lib/createUuid';
+import type { SqlExecutor } from '../../services/types';
+import type { AnswerInput, MasteryChange } from '../types';
+
+function toMasteryChange(previousMastery: number, score: number): MasteryChange {
+  return { previousMastery, mastery: calculateMastery(previousMastery, score) };
+}
+
+async function findRecordedChange(
+  transaction: SqlExecutor,
+  answer: AnswerInput,
+): Promise<MasteryChange | null> {
+  const [attempt] = await transaction.execute<{ previousMastery: number; score: number }>(
+    `SELECT previous_mastery AS previousMastery, score FROM attempts
+     WHERE session_id = ? AND question_index = ?`,
+    [answer.sessionId, answer.questionIndex],
+  );
+  return attempt ? toMasteryChange(attempt.previousMastery, attempt.score) : null;
+}
+
+async function updateMastery(
+  transaction: SqlExecutor,
+  { itemType, itemId, isCorrect, score }: AnswerInput,
+  now: Date,
+): Promise<MasteryChange> {
+  const [previous] = await transaction.execute<ReviewCard & { value: number }>(
+    `SELECT value, stability, difficulty, last_seen_at AS lastSeenAt, due_at AS dueAt
+     FROM mastery WHERE item_type = ? AND item_id = ?`,
+    [itemType, itemId],
+  );
+  const change = toMasteryChange(previous?.value ?? 0, score);
+  const { stability, difficulty, lastSeenAt, dueAt } = scheduleReview(
+    previous ?? null,
+    isCorrect,
+    now,
+  );
+  // A catalogue update can delete a word while a session is asking it.
+  await transaction.execute(
+    `REPLACE INTO mastery (item_type, item_id, value, stability, difficulty, last_seen_at, due_at)
+     SELECT ?1, ?2, ?3, ?4, ?5, ?6, ?7
+     WHERE ?1 = 'character' OR EXISTS (SELECT 1 FROM words WHERE id = ?2)`,
+    [itemType, itemId, change.mastery, stability, difficulty, lastSeenAt, dueAt],
+  );
+  return change;
+}
+
+async function insertAttempt(
+  transaction: SqlExecutor,
+  answer: AnswerInput & MasteryChange,
+  now: Date,
+): Promise<void> {
+  await transaction.execute(
+    `INSERT INTO attempts (id, session_id, question_index, item_type, item_id, exercise_type,
+       is_correct, score, mistaken_for_id, previous_mastery, answered_at, local_date)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      createUuid(),
+      answer.sessionId,
+      answer.questionIndex,
+      answer.itemType,
+      answer.itemId,
+      answer.exerciseType,
+      Number(answer.isCorrect),
+      answer.score,
+      answer.mistakenForId,
+      answer.previousMastery,
+      now.getTime(),
+      toLocalDate(now),
+    ],
+  );
+}
+
+async function incrementDailyCount(transaction: SqlExecutor, now: Date): Promise<void> {
+  const [{ streakStartDate }] = await transaction.execute<{ streakStartDate: string }>(
+    `INSERT INTO active_days (local_date, answer_count, streak_start_date)
+     VALUES (?1, 1, coalesce((SELECT streak_start_date FROM active_days WHERE local_date = ?2), ?1))
+     ON CONFLICT (local_date) DO UPDATE SET answer_count = answer_count + 1
+     RETURNING streak_start_date AS streakStartDate`,
+    [toLocalDate(now), toLocalDate(now, -1)],
+  );
+  // After a flight west, today can fill the gap before a streak that starts tomorrow.
+  await transaction.execute(
+    'UPDATE active_days SET streak_start_date = ?1 WHERE local_date >= ?2 AND streak_start_date = ?2',
+    [streakStartDate, toLocalDate(now, 1)],
+  );
+}
+
+async function incrementConfusionCount(
+  transaction: SqlExecutor,
+  { itemType, itemId, isCorrect, mistakenForId }: AnswerInput,
+): Promise<void> {
+  if (isCorrect || itemType !== 'character' || !mistakenForId || mistakenForId === itemId) {
+    return;
+  }
+  await transaction.execute(
+    `INSERT INTO confused_pairs (first_id, second_id, mistake_count)
+     VALUES (min(?1, ?2), max(?1, ?2), 1)
+     ON CONFLICT (first_id, second_id) DO UPDATE SET mistake_count = mistake_count + 1`,
+    [itemId, mistakenForId],
+  );
+}
+
+export async function recordAnswer(
+  transaction: SqlExecutor,
+  answer: AnswerInput,
+  now: Date,
+): Promise<MasteryChange> {
+  const recordedChange = await findRecordedChange(transaction, answer);
+  if (recordedChange) {
+    return recordedChange;
+  }
+  const change = await updateMastery(transaction, answer, now);
+  await insertAttempt(transaction, { ...answer, ...change }, now);
+  await incrementDailyCount(transaction, now);
+  await incrementConfusionCount(transaction, answer);
+  return change;
+}

@@ -1,0 +1,52 @@
+import type { Word } from '../../domain/words/types';
+import type { StoreContext } from '../storeContext';
+import type { WordReader } from '../types';
+import { searchWords } from './searchWords';
+import { queryWords, WORD_COLUMNS } from './wordRows';
+
+export function createWordReader(context: StoreContext): WordReader {
+  /** `joinCondition` compares a word with `requested.value`, one element of `values`. */
+  function getWordsInOrder(values: (string | number)[], joinCondition: string): Promise<Word[]> {
+    return queryWords(
+      context,
+      `SELECT ${WORD_COLUMNS} FROM json_each(?) AS requested
+       CROSS JOIN words ON ${joinCondition} ORDER BY requested.key`,
+      [JSON.stringify(values)],
+    );
+  }
+
+  function getWordsByIds(wordIds: string[]): Promise<Word[]> {
+    return getWordsInOrder(wordIds, 'words.id = requested.value');
+  }
+
+  return {
+    searchWords: search => searchWords(context, search),
+    getWordsByIds,
+    getWord: async wordId => (await getWordsByIds([wordId]))[0] ?? null,
+
+    getCommonWordsInRange: (startIndex, endIndex) =>
+      queryWords(
+        context,
+        `SELECT ${WORD_COLUMNS} FROM words
+         WHERE rank_index >= ? AND rank_index < ? ORDER BY rank_index`,
+        [startIndex, endIndex],
+      ),
+
+    getCommonWordsByRank: rankIndices =>
+      getWordsInOrder(rankIndices, 'words.rank_index = requested.value'),
+
+    getCommonWordsBySpelling: spellings =>
+      getWordsInOrder(
+        spellings,
+        'words.rank_index = (SELECT min(rank_index) FROM words WHERE thai = requested.value)',
+      ),
+
+    getCommonWordsContaining: (text, limit) =>
+      queryWords(
+        context,
+        `SELECT ${WORD_COLUMNS} FROM words
+         WHERE rank_index IS NOT NULL AND instr(thai, ?) ORDER BY rank_index LIMIT ?`,
+        [text, limit],
+      ),
+  };
+}
