@@ -19,7 +19,8 @@ export type DrawingFault =
   | { kind: 'scribble' }
   | { kind: 'offShape' };
 
-export type DrawingTip = 'wrongStart' | 'reversedDirection' | 'wrongLoopDirection' | 'tooManyStrokes';
+export type DrawingTip =
+  'wrongStart' | 'reversedDirection' | 'wrongLoopDirection' | 'tooManyStrokes';
 
 /** Shapes for the feedback picture, in the coordinates of the learner's ink. */
 export interface DrawingOverlay {

@@ -1,0 +1,123 @@
+import type { Point, Stroke } from '../../data/strokes/types';
+import { mapPoints } from './geometry';
+import type { Sample, Shape } from './shape';
+
+/** The cost of a difference in orientation, relative to a squared normalized distance. */
+const ORIENTATION_WEIGHT = 0.1;
+/** The normalized radius over which displacements are averaged. A smaller one is more lenient. */
+const WARP_RADIUS = 1.8;
+/** Compensates for averaging with samples that already lie on the reference. */
+const WARP_GAIN = 1.4;
+
+/** The nearest sample of the other shape, by position and orientation. */
+export interface Correspondence {
+  index: number;
+  cost: number;
+}
+
+interface Correspondences {
+  /** One entry for each sample of the ink. */
+  forward: Correspondence[];
+  /** One entry for each sample of the reference. */
+  backward: Correspondence[];
+}
+
+/** An ink sample with the sum and count of the offsets to its corresponding reference samples. */
+interface ControlPoint extends Point {
+  offsetX: number;
+  offsetY: number;
+  count: number;
+}
+
+/** A smooth warp of the ink toward a reference, and the correspondences after it. */
+export interface ElasticMatch extends Correspondences {
+  controlPoints: ControlPoint[];
+}
+
+function findCorrespondences(
+  ink: Sample[],
+  positions: Point[],
+  reference: Sample[],
+): Correspondences {
+  const backward = reference.map(() => ({ index: 0, cost: Infinity }));
+  const forward: Correspondence[] = [];
+  const referenceCount = reference.length;
+  for (let inkIndex = 0; inkIndex < ink.length; inkIndex++) {
+    const { x, y } = positions[inkIndex];
+    const { orientationX, orientationY } = ink[inkIndex];
+    let nearestIndex = 0;
+    let minimumCost = Infinity;
+    for (let index = 0; index < referenceCount; index++) {
+      const sample = reference[index];
+      const reverse = backward[index];
+      const deltaX = x - sample.x;
+      const deltaY = y - sample.y;
+      let cost = deltaX * deltaX + deltaY * deltaY;
+      if (cost >= minimumCost && cost >= reverse.cost) {
+        continue;
+      }
+      const turnX = orientationX - sample.orientationX;
+      const turnY = orientationY - sample.orientationY;
+      cost += ORIENTATION_WEIGHT * (turnX * turnX + turnY * turnY);
+      if (cost < minimumCost) {
+        minimumCost = cost;
+        nearestIndex = index;
+      }
+      if (cost < reverse.cost) {
+        reverse.cost = cost;
+        reverse.index = inkIndex;
+      }
+    }
+    forward.push({ index: nearestIndex, cost: minimumCost });
+  }
+  return { forward, backward };
+}
+
+function computeControlPoints(ink: Sample[], reference: Sample[]): ControlPoint[] {
+  const { forward, backward } = findCorrespondences(ink, ink, reference);
+  const controlPoints = ink.map(({ x, y }) => ({ x, y, offsetX: 0, offsetY: 0, count: 0 }));
+  const addOffset = (controlPoint: ControlPoint, target: Point): void => {
+    controlPoint.offsetX += target.x - controlPoint.x;
+    controlPoint.offsetY += target.y - controlPoint.y;
+    controlPoint.count++;
+  };
+  forward.forEach(({ index }, inkIndex) => addOffset(controlPoints[inkIndex], reference[index]));
+  backward.forEach(({ index }, referenceIndex) =>
+    addOffset(controlPoints[index], reference[referenceIndex]),
+  );
+  return controlPoints;
+}
+
+function warpPoint({ x, y }: Point, controlPoints: ControlPoint[]): Point {
+  const squaredRadius = WARP_RADIUS * WARP_RADIUS;
+  let offsetX = 0;
+  let offsetY = 0;
+  let totalWeight = Number.EPSILON;
+  for (let index = controlPoints.length - 1; index >= 0; index--) {
+    const controlPoint = controlPoints[index];
+    const deltaX = x - controlPoint.x;
+    const deltaY = y - controlPoint.y;
+    const proximity = squaredRadius - deltaX * deltaX - deltaY * deltaY;
+    if (proximity > 0) {
+      const weight = proximity * proximity;
+      offsetX += weight * controlPoint.offsetX;
+      offsetY += weight * controlPoint.offsetY;
+      totalWeight += weight * controlPoint.count;
+    }
+  }
+  const scale = WARP_GAIN / totalWeight;
+  return { x: x + scale * offsetX, y: y + scale * offsetY };
+}
+
+/** Warps once only: further iterations absorb the small differences between look-alikes. */
+export function matchElastically(ink: Shape, reference: Shape): ElasticMatch {
+  const controlPoints = computeControlPoints(ink.samples, reference.samples);
+  const positions = ink.samples.map(sample => warpPoint(sample, controlPoints));
+  const { forward, backward } = findCorrespondences(ink.samples, positions, reference.samples);
+  return { controlPoints, forward, backward };
+}
+
+/** Applies the warp of `match` to `strokes`, which are in the ink's normalized coordinates. */
+export function warpStrokes(strokes: Stroke[], match: ElasticMatch): Stroke[] {
+  return mapPoints(strokes, point => warpPoint(point, match.controlPoints));
+}

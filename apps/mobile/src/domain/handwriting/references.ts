@@ -1,0 +1,70 @@
+import memoize from 'lodash/memoize';
+import once from 'lodash/once';
+import uniq from 'lodash/uniq';
+
+import { getHandwrittenForms } from '../../data/handwrittenForms';
+import { getStrokeTemplate, TEMPLATE_CODE_POINTS, VOWEL_FORM_GLYPHS } from '../../data/strokes';
+import { PLACEHOLDER } from '../../data/strokes/glyphLayout';
+import type { Stroke } from '../../data/strokes/types';
+import { mapPoints, truncateStrokes } from './geometry';
+import { compareHistograms } from './histogram';
+import { describeShape, type Shape } from './shape';
+
+/** The fractions of a template's length at which its unfinished variants end. */
+const UNFINISHED_FRACTIONS = [0.75, 0.62, 0.5];
+/** A variant nearer than this to its template is the same shape, as a mirrored ๐ is. */
+const MINIMUM_VARIANT_DISTANCE = 0.2;
+
+/** A shape that ink is compared with: `glyph` written properly or with a typical fault. */
+export interface Reference {
+  glyph: string;
+  kind: 'template' | 'handwritten' | 'mirrored' | 'unfinished';
+  strokes: Stroke[];
+  shape: Shape;
+}
+
+function createReference(glyph: string, kind: Reference['kind'], strokes: Stroke[]): Reference {
+  return { glyph, kind, strokes, shape: describeShape(strokes) };
+}
+
+/** Removes the placeholder from a glyph that has one code point, so that "◌า" and "า" are equal. */
+export function getCanonicalGlyph(glyph: string): string {
+  const codePoints = glyph.replace(PLACEHOLDER, '');
+  return codePoints.length === 1 ? codePoints : glyph;
+}
+
+/** Returns the accepted shapes of a canonical glyph. The first is its stroke template. */
+export const getAcceptedReferences = memoize((glyph: string): Reference[] => [
+  createReference(glyph, 'template', getStrokeTemplate(glyph).strokes),
+  ...getHandwrittenForms(glyph).map(strokes => createReference(glyph, 'handwritten', strokes)),
+]);
+
+export const getAllAcceptedReferences = once((): Reference[] => {
+  const glyphs = uniq([...TEMPLATE_CODE_POINTS, ...VOWEL_FORM_GLYPHS.map(getCanonicalGlyph)]);
+  return glyphs.flatMap(glyph => getAcceptedReferences(glyph));
+});
+
+function listUnfinishedForms(glyph: string): Stroke[][] {
+  const { strokes, parts } = getStrokeTemplate(glyph);
+  const omittedIndexLists = [
+    ...strokes.map((_, index) => [index]),
+    ...parts.map(part => part.strokeIndices).filter(indices => indices.length > 1),
+  ];
+  return [
+    ...UNFINISHED_FRACTIONS.map(fraction => truncateStrokes(strokes, fraction)),
+    ...omittedIndexLists.map(indices => strokes.filter((_, index) => !indices.includes(index))),
+  ].filter(form => form.length > 0);
+}
+
+/** Returns the mirrored and unfinished variants of the template of a canonical glyph. */
+export const getFaultyReferences = memoize((glyph: string): Reference[] => {
+  const [template] = getAcceptedReferences(glyph);
+  const mirroredStrokes = mapPoints(template.strokes, ({ x, y }) => ({ x: 1 - x, y }));
+  return [
+    createReference(glyph, 'mirrored', mirroredStrokes),
+    ...listUnfinishedForms(glyph).map(strokes => createReference(glyph, 'unfinished', strokes)),
+  ].filter(
+    ({ shape }) =>
+      compareHistograms(shape.histogram, template.shape.histogram) > MINIMUM_VARIANT_DISTANCE,
+  );
+});

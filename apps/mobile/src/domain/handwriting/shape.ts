@@ -1,0 +1,58 @@
+import type { Point, Stroke } from '../../data/strokes/types';
+import { smoothStrokes } from './cleanInk';
+import { computeFrame, type Frame, normalizeStrokes } from './frame';
+import { divideStroke, measureStrokeLength, measureTotalLength } from './geometry';
+import { computeHistogram } from './histogram';
+
+/** Matching time grows with the square of this count. */
+const SAMPLE_COUNT = 48;
+
+export interface Sample extends Point {
+  strokeIndex: number;
+  /** The writing direction in radians, clockwise from the x axis. */
+  angle: number;
+  /** The unit vector of twice the angle, which is the same for both writing directions. */
+  orientationX: number;
+  orientationY: number;
+}
+
+/** A description of strokes that is independent of their position, size and slant. */
+export interface Shape {
+  frame: Frame;
+  /** The smoothed strokes. These, `length` and `samples` are in normalized coordinates. */
+  strokes: Stroke[];
+  length: number;
+  samples: Sample[];
+  histogram: Float64Array;
+}
+
+function sampleStroke(stroke: Stroke, strokeIndex: number, step: number): Sample[] {
+  const sampleCount = Math.round(measureStrokeLength(stroke) / step);
+  const points = divideStroke(stroke, 2 * sampleCount);
+  const samples: Sample[] = [];
+  for (let index = 1; index < points.length; index += 2) {
+    const previous = points[index - 1];
+    const next = points[index + 1];
+    const angle = Math.atan2(next.y - previous.y, next.x - previous.x);
+    samples.push({
+      x: points[index].x,
+      y: points[index].y,
+      strokeIndex,
+      angle,
+      orientationX: Math.cos(2 * angle),
+      orientationY: Math.sin(2 * angle),
+    });
+  }
+  return samples;
+}
+
+/** `sourceStrokes` must have a positive length and fewer than `2 × SAMPLE_COUNT` strokes. */
+export function describeShape(sourceStrokes: Stroke[]): Shape {
+  const smoothedStrokes = smoothStrokes(sourceStrokes);
+  const frame = computeFrame(smoothedStrokes);
+  const strokes = normalizeStrokes(smoothedStrokes, frame);
+  const length = measureTotalLength(strokes);
+  const step = length / SAMPLE_COUNT;
+  const samples = strokes.flatMap((stroke, index) => sampleStroke(stroke, index, step));
+  return { frame, strokes, length, samples, histogram: computeHistogram(samples) };
+}
