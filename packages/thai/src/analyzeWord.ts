@@ -6,7 +6,7 @@ import { formatPronunciation } from './romanization';
 import { normalizeThaiText } from './text';
 import type { Syllable, WordReading } from './types';
 
-/** The longest word that the app stores. The search grows with the square of the length. */
+/** The longest word that the app stores. */
 const MAX_TEXT_LENGTH = 60;
 /** Longer than the romanization of any text within `MAX_TEXT_LENGTH`. */
 const MAX_ROMANIZATION_LENGTH = 1000;
@@ -33,15 +33,7 @@ function lacksToneOrLength({ irregularities, vowel }: Syllable): boolean {
   );
 }
 
-function readWithRomanization(text: string, checkedRomanization: string): WordReading | null {
-  if (checkedRomanization.length > MAX_ROMANIZATION_LENGTH) {
-    return null;
-  }
-  const romanization = checkedRomanization
-    .trim()
-    .replace(/\s+/g, ' ')
-    .toLowerCase()
-    .normalize('NFC');
+function readWithRomanization(text: string, romanization: string): WordReading | null {
   const parsedSyllables = parseWithRomanization(text, romanization);
   if (parsedSyllables === null) {
     return null;
@@ -52,15 +44,20 @@ function readWithRomanization(text: string, checkedRomanization: string): WordRe
   return isIncomplete ? null : { romanization, basis: 'checked', syllables };
 }
 
-function readFromSpelling(text: string): WordReading | null {
-  const syllables = parseFromSpelling(text);
-  return (
-    syllables && {
-      romanization: formatSyllables(syllables),
-      basis: 'spelling',
-      syllables: describeSyllables(syllables),
-    }
-  );
+function readFromSpelling(text: string, checkedRomanization: string): WordReading | null {
+  const parsedSyllables = parseFromSpelling(text);
+  if (parsedSyllables === null) {
+    return null;
+  }
+  const romanization = formatSyllables(parsedSyllables);
+  const basis = romanization === checkedRomanization ? 'checked' : 'spelling';
+  return { romanization, basis, syllables: describeSyllables(parsedSyllables) };
+}
+
+function normalizeRomanization(romanization: string): string {
+  return romanization.length > MAX_ROMANIZATION_LENGTH
+    ? ''
+    : romanization.trim().replace(/\s+/g, ' ').toLowerCase().normalize('NFC');
 }
 
 /**
@@ -73,10 +70,8 @@ export function analyzeWord(thai: string, checkedRomanization?: string | null): 
   if (text.length > MAX_TEXT_LENGTH) {
     return null;
   }
-  const checkedReading = checkedRomanization
-    ? readWithRomanization(text, checkedRomanization)
-    : null;
-  return checkedReading ?? readFromSpelling(text);
+  const romanization = normalizeRomanization(checkedRomanization ?? '');
+  return readWithRomanization(text, romanization) ?? readFromSpelling(text, romanization);
 }
 
 /** The romanization that the spelling rules give for `thai`, or null if they cannot read it. */

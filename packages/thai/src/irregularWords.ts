@@ -6,6 +6,7 @@ export const IRREGULAR_WORDS: Readonly<Record<string, string>> = {
   // Written short, spoken long.
   ก็: 'gɔ̂ɔ',
   น้ำ: 'náam',
+  ห้องน้ำ: 'hɔ̂ng-náam',
   ได้: 'dâai',
   ไม้: 'máai',
   ใต้: 'dtâai',
@@ -57,6 +58,7 @@ export const IRREGULAR_WORDS: Readonly<Record<string, string>> = {
   สมาคม: 'sà-maa-kom',
   สมาธิ: 'sà-maa-tí',
   รัฐมนตรี: 'rát-tà-mon-dtrii',
+  ขโมย: 'kà-mooi',
   กรณี: 'gà-rá-nii',
   'อนุ-': 'à-nú',
 
@@ -64,6 +66,7 @@ export const IRREGULAR_WORDS: Readonly<Record<string, string>> = {
   ผลิต: 'pà-lìt',
   พลัง: 'pá-lang',
   สรุป: 'sà-rùp',
+  กรุณา: 'gà-rú-naa',
   กวี: 'gà-wii',
   'ปริ-': 'bpà-rí',
   อันตราย: 'an-dtà-raai',
@@ -90,6 +93,7 @@ export const IRREGULAR_WORDS: Readonly<Record<string, string>> = {
   จักรยาน: 'jàk-grà-yaan',
   สกปรก: 'sòk-gà-bpròk',
   ตุ๊กตา: 'dtúk-gà-dtaa',
+  มกราคม: 'mók-gà-raa-kom',
   ปกติ: 'bpòk-gà-dtì',
   ศาสนา: 'sàat-sà-nǎa',
   'วัฒน-': 'wát-tá-ná',

@@ -31,6 +31,13 @@ export interface ParseStrategy {
   getStateKey(parse: Parse): string;
 }
 
+interface ScoredSegment extends Segment {
+  penalty: number;
+}
+
+/** The number of parses continued from each index. It bounds the time on text such as รรรรรร. */
+const BEAM_WIDTH = 4;
+
 /** The syllable before `written` in the same word. */
 export function getPreviousSyllable(
   written: WrittenSyllable,
@@ -39,16 +46,22 @@ export function getPreviousSyllable(
   return written.startsWord || previous === undefined ? null : previous.written;
 }
 
-function appendSegment(parse: Parse, segment: Segment, strategy: ParseStrategy): Parse[] {
-  let { syllables, penalty } = parse;
+function scoreSegment(segment: Segment): ScoredSegment {
+  const penalty = segment.syllables.reduce((sum, written) => sum + getSyllablePenalty(written), 0);
+  return { ...segment, penalty };
+}
+
+function appendSegment(parse: Parse, segment: ScoredSegment, strategy: ParseStrategy): Parse[] {
+  let { syllables } = parse;
+  let penalty = parse.penalty + segment.penalty;
   for (const written of segment.syllables) {
     const previous = getPreviousSyllable(written, syllables[syllables.length - 1]);
     const result = strategy.pronounceSyllable(written, previous, syllables.length);
     if (result === null) {
       return [];
     }
-    syllables = [...syllables, { written, spoken: result.spoken, isRepetition: false }];
-    penalty += result.penalty + getSyllablePenalty(written) + getJunctionPenalty(written, previous);
+    syllables = syllables.concat({ written, spoken: result.spoken, isRepetition: false });
+    penalty += result.penalty + getJunctionPenalty(written, previous);
   }
   return [{ syllables, nextIndex: segment.nextIndex, penalty }];
 }
@@ -61,7 +74,7 @@ function appendRepetition({ syllables, nextIndex, penalty }: Parse, length: numb
 function extendParse(
   parse: Parse,
   character: string,
-  segments: Segment[],
+  segments: ScoredSegment[],
   strategy: ParseStrategy,
 ): Parse[] {
   if (character === ' ' || (character === 'ฯ' && parse.syllables.length > 0)) {
@@ -78,26 +91,29 @@ function extendParse(
   ];
 }
 
-/** Viterbi search for the readings of the whole of `text`, lowest penalty first. */
+function selectBestParses(parseByKey: Map<string, Parse>): Parse[] {
+  return [...parseByKey.values()]
+    .sort((first, second) => first.penalty - second.penalty)
+    .slice(0, BEAM_WIDTH);
+}
+
+/** Beam search for the readings of the whole of `text`, lowest penalty first. */
 export function findParses(text: string, strategy: ParseStrategy): Parse[] {
   const statesByIndex = Array.from({ length: text.length + 1 }, () => new Map<string, Parse>());
   statesByIndex[0].set('', { syllables: [], nextIndex: 0, penalty: 0 });
   for (let index = 0; index < text.length; index += 1) {
-    const parses = [...statesByIndex[index].values()];
-    const segments = parses.length > 0 ? findSegments(text, index) : [];
-    for (const next of parses.flatMap(parse =>
-      extendParse(parse, text[index], segments, strategy),
-    )) {
-      const states = statesByIndex[next.nextIndex];
-      const key = strategy.getStateKey(next);
-      if (next.penalty < (states.get(key)?.penalty ?? Infinity)) {
-        states.set(key, next);
+    const parses = selectBestParses(statesByIndex[index]);
+    const segments = parses.length > 0 ? findSegments(text, index).map(scoreSegment) : [];
+    const nextParses = parses.flatMap(parse => extendParse(parse, text[index], segments, strategy));
+    for (const parse of nextParses) {
+      const states = statesByIndex[parse.nextIndex];
+      const key = strategy.getStateKey(parse);
+      if (parse.penalty < (states.get(key)?.penalty ?? Infinity)) {
+        states.set(key, parse);
       }
     }
   }
-  return [...statesByIndex[text.length].values()].sort(
-    (first, second) => first.penalty - second.penalty,
-  );
+  return selectBestParses(statesByIndex[text.length]);
 }
 
 /** The properties of the last syllable of `parse` on which the next syllable's penalty depends. */
