@@ -19,3 +19,10 @@ export function listReadableWordIndices(knownCharacterIds: ReadonlySet<string>):
   }
   return range(wordCharacters.wordCount).filter(wordIndex => isReadable[wordIndex]);
 }
+
+/** Returns the ascending indices of the words that are written with the character. */
+export function listWordIndicesWithCharacter(characterId: string): number[] {
+  const wordIndicesByCharacterId: Record<string, number[]> =
+    wordCharacters.wordIndicesByCharacterId;
+  return wordIndicesByCharacterId[characterId] ?? [];
+}

@@ -1,0 +1,22 @@
+const NUMBER_FORMAT = new Intl.NumberFormat('en-GB');
+const KILOBYTE = 1024;
+const MEGABYTE = KILOBYTE * KILOBYTE;
+
+export function formatNumber(value: number): string {
+  return NUMBER_FORMAT.format(value);
+}
+
+/** `noun` must form its plural with an s. */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
+
+export function formatFileSize(sizeBytes: number): string {
+  return sizeBytes < MEGABYTE
+    ? `${Math.ceil(sizeBytes / KILOBYTE)} KB`
+    : `${(sizeBytes / MEGABYTE).toFixed(1)} MB`;
+}
