@@ -111,6 +111,7 @@ export const TEXT_STYLES = {
   heading: { fontSize: 16, lineHeight: 22, fontFamily: FONT_FAMILIES.strong },
   body: { fontSize: 15, lineHeight: 22, fontFamily: FONT_FAMILIES.regular },
   control: { fontSize: 14, lineHeight: 19, fontFamily: FONT_FAMILIES.strong },
+  detail: { fontSize: 14, lineHeight: 20, fontFamily: FONT_FAMILIES.regular },
   label: { fontSize: 13, lineHeight: 17, fontFamily: FONT_FAMILIES.strong },
   caption: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILIES.regular },
   badge: { fontSize: 12, lineHeight: 16, fontFamily: FONT_FAMILIES.strong },
@@ -118,7 +119,14 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-export const THAI_FONT_SIZES = { small: 20, medium: 26, large: 36, word: 56, glyph: 132 };
+export const THAI_FONT_SIZES = {
+  small: 20,
+  medium: 26,
+  large: 36,
+  word: 56,
+  compactGlyph: 100,
+  glyph: 156,
+};
 
 /** Thai size relative to the Latin text beside it. */
 export const THAI_SIZE_RATIO = 1.3;

@@ -1,0 +1,77 @@
+import { clsx } from 'clsx';
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
+import { useActiveScheme, usePalette } from '../theme/ThemeProvider';
+import {
+  FONT_FAMILIES,
+  MAXIMUM_FONT_SCALE,
+  TEXT_STYLES,
+  THAI_FONT_SIZES,
+  THAI_LINE_HEIGHT_RATIO,
+} from '../theme/tokens';
+
+const LATIN_STYLE: TextStyle = {
+  fontFamily: FONT_FAMILIES.regular,
+  fontSize: TEXT_STYLES.heading.fontSize,
+};
+const THAI_STYLE: TextStyle = {
+  fontFamily: FONT_FAMILIES.school,
+  fontSize: THAI_FONT_SIZES.medium,
+  lineHeight: Math.ceil(THAI_FONT_SIZES.medium * THAI_LINE_HEIGHT_RATIO),
+};
+/** The border of the surrounding box shows the focus. */
+const NO_OUTLINE: TextStyle = { outlineStyle: 'solid', outlineWidth: 0 };
+
+export interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onBlur'> {
+  label: string;
+  isInvalid?: boolean;
+  isThai?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** A text input whose label only a screen reader presents. */
+export function InputBox({
+  label,
+  isInvalid = false,
+  isThai = false,
+  leading,
+  trailing,
+  onFocus,
+  ...inputProps
+}: InputBoxProps): ReactNode {
+  const palette = usePalette();
+  const scheme = useActiveScheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderClass = isFocused ? 'border-brand' : 'border-muted';
+  return (
+    <View
+      className={clsx(
+        'flex-row items-center gap-2 rounded-control border-2 bg-muted pl-3',
+        isInvalid ? 'border-danger' : validBorderClass,
+      )}
+    >
+      {leading}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={palette.tertiary}
+        cursorColor={palette.brand}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={() => setIsFocused(false)}
+        className={clsx(
+          'min-h-target min-w-0 flex-1 pl-0 pr-3 text-primary',
+          isThai ? 'py-1' : 'py-3',
+        )}
+        style={{ ...NO_OUTLINE, ...(isThai ? THAI_STYLE : LATIN_STYLE) }}
+        {...inputProps}
+      />
+      {trailing}
+    </View>
+  );
+}
