@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { LinkRow, Row } from '../../../components/Row';
+import { ThaiText } from '../../../components/ThaiText';
+import { Typography } from '../../../components/Typography';
+import {
+  describeCourseProgress,
+  describeLesson,
+  findNextLesson,
+} from '../../../domain/course/courseProgress';
+import { useStartSession } from '../../../hooks/session/useStartSession';
+import { useCompletedLessonIds, useDueCount } from '../../../hooks/useProgress';
+import { formatNumber } from '../../../lib/format';
+import { useStackNavigation } from '../../../navigation/routes';
+
+const PREVIEW_GLYPH_COUNT = 3;
+
+export function CourseRow(): ReactNode {
+  const navigation = useStackNavigation();
+  const completedIds = useCompletedLessonIds() ?? [];
+  const lesson = findNextLesson(completedIds);
+  return (
+    <LinkRow
+      title={lesson ? describeLesson(lesson) : 'Course complete'}
+      caption={describeCourseProgress(completedIds)}
+      onPress={() => navigation.navigate('Course')}
+    >
+      {lesson && (
+        <ThaiText size="small" isFixedSize>
+          {lesson.glyphs.slice(0, PREVIEW_GLYPH_COUNT).join(' ')}
+        </ThaiText>
+      )}
+    </LinkRow>
+  );
+}
+
+export function ReviewRow(): ReactNode {
+  const dueCount = useDueCount() ?? 0;
+  const startSession = useStartSession();
+  if (dueCount === 0) {
+    return (
+      <Row title="Review">
+        <Typography color="tertiary">Nothing due</Typography>
+      </Row>
+    );
+  }
+  return (
+    <LinkRow
+      title="Review"
+      value={`${formatNumber(dueCount)} due`}
+      onPress={() => startSession({ kind: 'review' })}
+    />
+  );
+}

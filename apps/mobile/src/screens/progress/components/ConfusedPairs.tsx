@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { GlyphTile } from '../../../components/characters/Glyph';
+import { LinkRow } from '../../../components/Row';
+import { Section } from '../../../components/Section';
+import { getCharacter } from '../../../data/characters';
+import { useConfusedPairs } from '../../../hooks/useProgress';
+import { formatCount } from '../../../lib/format';
+import { useStackNavigation } from '../../../navigation/routes';
+
+export function ConfusedPairs(): ReactNode {
+  const navigation = useStackNavigation();
+  const pairs = useConfusedPairs() ?? [];
+  if (pairs.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="Most often mixed up">
+      {pairs.map(({ firstId, secondId, mistakeCount }) => {
+        const [first, second] = [firstId, secondId].map(getCharacter);
+        return (
+          <LinkRow
+            key={`${firstId} ${secondId}`}
+            title={`${first.meaning} · ${second.meaning}`}
+            caption={formatCount(mistakeCount, 'mix-up')}
+            leading={
+              <View className="flex-row gap-1.5">
+                <GlyphTile glyph={first.glyph} />
+                <GlyphTile glyph={second.glyph} />
+              </View>
+            }
+            onPress={() => navigation.navigate('Comparison', { characterIds: [firstId, secondId] })}
+          />
+        );
+      })}
+    </Section>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Grid } from '../../../components/Grid';
+import { ScreenBody } from '../../../components/Screen';
+import { Typography } from '../../../components/Typography';
+import { toChoiceAnswer, type Answer } from '../../../domain/practice/answers';
+import type { Choice } from '../../../domain/practice/steps';
+import { ChoiceButton, isThaiLabel } from './ChoiceButton';
+import { useFeedbackHeight } from './FeedbackPanel';
+
+/** The longest labels that fit half of the screen's width. */
+const HALF_WIDTH_LENGTHS = { thai: 11, latin: 32 };
+
+function getColumnCount(choices: Choice[]): number {
+  const hasLongLabel = choices.some(
+    ({ label }) => label.length > HALF_WIDTH_LENGTHS[isThaiLabel(label) ? 'thai' : 'latin'],
+  );
+  if (hasLongLabel) {
+    return 1;
+  }
+  return choices.length % 2 === 0 ? 2 : choices.length;
+}
+
+interface ChoiceLayoutProps extends PropsWithChildren {
+  instruction: string;
+  choices: Choice[];
+  onAnswer: (answer: Answer) => void;
+}
+
+/** A multiple-choice question. `children` are its prompt. */
+export function ChoiceLayout({
+  instruction,
+  choices,
+  onAnswer,
+  children,
+}: ChoiceLayoutProps): ReactNode {
+  const feedbackHeight = useFeedbackHeight();
+  const [selectedChoice, setSelectedChoice] = useState<Choice | null>(null);
+
+  function selectChoice(choice: Choice): void {
+    setSelectedChoice(firstChoice => firstChoice ?? choice);
+    onAnswer(toChoiceAnswer(choice));
+  }
+
+  return (
+    <View className="flex-1" style={{ paddingBottom: feedbackHeight }}>
+      <ScreenBody className="pt-2">
+        <Typography variant="label" color="tertiary" role="heading" className="text-center">
+          {instruction}
+        </Typography>
+        <View role="group" aria-label="Question" className="grow justify-center py-1">
+          {children}
+        </View>
+        <View role="group" aria-label="Choices" className="-mb-3">
+          <Grid columnCount={getColumnCount(choices)} gapClassName="gap-2">
+            {choices.map(choice => (
+              <ChoiceButton
+                key={choice.label}
+                choice={choice}
+                selectedChoice={selectedChoice}
+                onPress={() => selectChoice(choice)}
+              />
+            ))}
+          </Grid>
+        </View>
+      </ScreenBody>
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Row } from '../../../components/Row';
+import { ThaiText } from '../../../components/ThaiText';
+import { Typography } from '../../../components/Typography';
+import { LargeWord } from '../../../components/words/LargeWord';
+import type { Concept } from '../../../data/course/types';
+import type { ConceptQuestion } from '../../../domain/practice/steps';
+import { CardLayout } from './CardLayout';
+import { ChoiceLayout } from './ChoiceLayout';
+import { FeedbackPanel } from './FeedbackPanel';
+import type { StepControls } from './stepControls';
+
+export function ConceptStep({
+  concept,
+  onNext,
+}: {
+  concept: Concept;
+  onNext: () => void;
+}): ReactNode {
+  return (
+    <CardLayout label="New idea" onNext={onNext}>
+      <Typography variant="display">{concept.title}</Typography>
+      <Typography>{concept.explanation}</Typography>
+      <View>
+        {concept.examples.map(({ thai, romanization, note }) => (
+          <Row
+            key={thai}
+            title={romanization}
+            caption={note}
+            leading={
+              <View className="min-w-24 items-center rounded-card bg-muted px-3 py-1.5">
+                <ThaiText size="large" isFixedSize>
+                  {thai}
+                </ThaiText>
+              </View>
+            }
+          />
+        ))}
+      </View>
+    </CardLayout>
+  );
+}
+
+export function ConceptCheckStep({
+  question,
+  answer,
+  onAnswer,
+  onNext,
+}: StepControls & { question: ConceptQuestion }): ReactNode {
+  const { check } = question.concept;
+  return (
+    <>
+      <ChoiceLayout instruction="Check the idea" choices={question.choices} onAnswer={onAnswer}>
+        <Typography variant="title" className="text-center">
+          {check.question}
+        </Typography>
+        {check.thai !== null && <LargeWord thai={check.thai} className="text-center" />}
+      </ChoiceLayout>
+      {answer && (
+        <FeedbackPanel
+          isCorrect={answer.isCorrect}
+          announcement={check.explanation}
+          onNext={onNext}
+        >
+          <Typography className="flex-1">{check.explanation}</Typography>
+        </FeedbackPanel>
+      )}
+    </>
+  );
+}
