@@ -1,0 +1,55 @@
+import { clear, del, entries, set } from 'idb-keyval';
+import initSqlJs from 'sql.js';
+import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import type { KeyValueStore, Services, SqlConnection, SqlDriver } from '../../src/services/types';
+import { readPreviewOptions } from '../preview/previewOptions';
+import { createMemoryFileSystem } from './memoryFileSystem';
+import { createSqlJsDriver } from './sqlJsDriver';
+
+const DATABASE_KEY = 'database';
+const SETTINGS_PREFIX = 'akson.';
+
+const keyValueStore: KeyValueStore = {
+  getString: key => localStorage.getItem(SETTINGS_PREFIX + key) ?? undefined,
+  setString: (key, value) => localStorage.setItem(SETTINGS_PREFIX + key, value),
+  removeKey: key => localStorage.removeItem(SETTINGS_PREFIX + key),
+};
+
+export async function clearBrowserStorage(): Promise<void> {
+  await clear();
+  Object.keys(localStorage)
+    .filter(key => key.startsWith(SETTINGS_PREFIX))
+    .forEach(key => localStorage.removeItem(key));
+}
+
+/** Makes every call reject while the "Database fails" control is on. */
+function addFailureControl(driver: SqlDriver): SqlDriver {
+  async function getConnection(): Promise<SqlConnection> {
+    if (readPreviewOptions().isDatabaseFailing) {
+      throw new Error('Simulated failure: isDatabaseFailing is true');
+    }
+    return driver.openConnection();
+  }
+  return {
+    openConnection: async () => ({
+      execute: async (sql, parameters) => (await getConnection()).execute(sql, parameters),
+      runTransaction: async operation => (await getConnection()).runTransaction(operation),
+    }),
+  };
+}
+
+/** The database and the files are held in memory and copied to IndexedDB after every write. */
+export async function createBrowserStorage(): Promise<
+  Pick<Services, 'sqlDriver' | 'fileSystem' | 'keyValueStore'>
+> {
+  const sqlJs = await initSqlJs({ locateFile: () => sqlWasmUrl });
+  const files = new Map(await entries<string, Uint8Array>());
+  const sqlDriver = createSqlJsDriver(new sqlJs.Database(files.get(DATABASE_KEY)), async () =>
+    set(DATABASE_KEY, await sqlDriver.exportDatabase()),
+  );
+  files.delete(DATABASE_KEY);
+  const fileSystem = createMemoryFileSystem(files, path =>
+    files.has(path) ? set(path, files.get(path)) : del(path),
+  );
+  return { sqlDriver: addFailureControl(sqlDriver), fileSystem, keyValueStore };
+}
