@@ -1,7 +1,7 @@
 import { getStrokeTemplate } from '../../apps/mobile/src/data/strokes';
-import { measureBounds } from '../../apps/mobile/src/data/strokes/glyphShapes';
 import type { Stroke } from '../../apps/mobile/src/data/strokes/types';
 import {
+  findCenter,
   mapPoints,
   measureExtent,
   resampleStrokes,
@@ -39,8 +39,7 @@ export function transformStrokes(strokes: Stroke[], transform: Transform): Strok
     offsetX = 0,
     offsetY = 0,
   } = transform;
-  const { minX, maxX, minY, maxY } = measureBounds(strokes);
-  const center = { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+  const center = findCenter(strokes);
   return mapPoints(strokes, point => {
     const y = (point.y - center.y) * scaleY;
     const x = (point.x - center.x) * scaleX - slant * y;

@@ -4,6 +4,7 @@ import { divideStroke, measureExtent, measureTotalLength, resampleStrokes } from
 /** A finger can leave the canvas, but no screen extends this many canvas widths from its origin. */
 const MAXIMUM_COORDINATE = 8;
 const MAXIMUM_STROKE_POINT_COUNT = 400;
+const MAXIMUM_TAP_EXTENT = 0.008;
 /** The smoothing step, as a fraction of the extent of the ink. Larger values erase small notches. */
 const SMOOTHING_STEP = 0.035;
 const MAXIMUM_SMOOTHED_POINT_COUNT = 200;
@@ -26,6 +27,11 @@ export function cleanInk(strokes: Stroke[]): Stroke[] {
         ? divideStroke(stroke, MAXIMUM_STROKE_POINT_COUNT - 1)
         : stroke,
     );
+}
+
+/** Drops the strokes that are too small to have a direction. */
+export function removeTaps(strokes: Stroke[]): Stroke[] {
+  return strokes.filter(stroke => measureExtent([stroke]) > MAXIMUM_TAP_EXTENT);
 }
 
 function applyBinomialFilter(stroke: Stroke): Stroke {

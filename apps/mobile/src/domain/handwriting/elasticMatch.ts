@@ -5,12 +5,14 @@ import type { Sample, Shape } from './shape';
 /** The cost of a difference in orientation, relative to a squared normalized distance. */
 const ORIENTATION_WEIGHT = 0.1;
 /** The normalized radius over which displacements are averaged. A smaller one is more lenient. */
-const WARP_RADIUS = 1.8;
+const WARP_RADIUS = 2;
 /** Compensates for averaging with samples that already lie on the reference. */
 const WARP_GAIN = 1.4;
+/** Stray ink weighs more than missing ink, since quick writing drops small details. */
+const FORWARD_ERROR_WEIGHT = 0.6;
 
 /** The nearest sample of the other shape, by position and orientation. */
-export interface Correspondence {
+interface Correspondence {
   index: number;
   cost: number;
 }
@@ -32,6 +34,8 @@ interface ControlPoint extends Point {
 /** A smooth warp of the ink toward a reference, and the correspondences after it. */
 export interface ElasticMatch extends Correspondences {
   controlPoints: ControlPoint[];
+  /** The cubic mean of the remaining distances, which a local difference raises sharply. */
+  error: number;
 }
 
 function findCorrespondences(
@@ -109,12 +113,23 @@ function warpPoint({ x, y }: Point, controlPoints: ControlPoint[]): Point {
   return { x: x + scale * offsetX, y: y + scale * offsetY };
 }
 
+function computeMeanCubedDistance(correspondences: Correspondence[]): number {
+  return (
+    correspondences.reduce((sum, { cost }) => sum + cost * Math.sqrt(cost), 0) /
+    correspondences.length
+  );
+}
+
 /** Warps once only: further iterations absorb the small differences between look-alikes. */
 export function matchElastically(ink: Shape, reference: Shape): ElasticMatch {
   const controlPoints = computeControlPoints(ink.samples, reference.samples);
   const positions = ink.samples.map(sample => warpPoint(sample, controlPoints));
   const { forward, backward } = findCorrespondences(ink.samples, positions, reference.samples);
-  return { controlPoints, forward, backward };
+  const error = Math.cbrt(
+    FORWARD_ERROR_WEIGHT * computeMeanCubedDistance(forward) +
+      (1 - FORWARD_ERROR_WEIGHT) * computeMeanCubedDistance(backward),
+  );
+  return { controlPoints, forward, backward, error };
 }
 
 /** Applies the warp of `match` to `strokes`, which are in the ink's normalized coordinates. */

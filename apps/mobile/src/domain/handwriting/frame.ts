@@ -4,9 +4,7 @@ import { mapPoints } from './geometry';
 /** Keeps a thin shape such as a straight stroke from being stretched into a square. */
 const MINIMUM_ASPECT_RATIO = 0.4;
 /** 1 normalizes the aspect ratio away and 0.5 preserves it. */
-const ASPECT_NORMALIZATION = 0.75;
-/** The fraction of the estimated slant that is removed. */
-const SLANT_NORMALIZATION = 0.8;
+const ASPECT_NORMALIZATION = 0.7;
 /** Pulls the slant of a shape with few upright segments toward 0. */
 const SLANT_REGULARIZATION = 0.05;
 
@@ -66,8 +64,7 @@ function computeDeviation(variance: number): number {
 
 /** `strokes` must consist of short segments, since each is represented by its midpoint. */
 export function computeFrame(strokes: Stroke[]): Frame {
-  const { center, varianceX, varianceY, covariance, slant: fullSlant } = computeMoments(strokes);
-  const slant = SLANT_NORMALIZATION * fullSlant;
+  const { center, varianceX, varianceY, covariance, slant } = computeMoments(strokes);
   const deviationX = computeDeviation(varianceX - 2 * slant * covariance + slant ** 2 * varianceY);
   const deviationY = computeDeviation(varianceY);
   const width = Math.max(deviationX, MINIMUM_ASPECT_RATIO * deviationY);

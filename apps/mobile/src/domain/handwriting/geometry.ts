@@ -27,6 +27,21 @@ export function mapPoints(strokes: Stroke[], transformPoint: (point: Point) => P
   return strokes.map(stroke => stroke.map(transformPoint));
 }
 
+/** Returns the center of the bounding box. */
+export function findCenter(strokes: Stroke[]): Point {
+  const { minX, maxX, minY, maxY } = measureBounds(strokes);
+  return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+}
+
+export function centerStrokesOn(strokes: Stroke[], targetStrokes: Stroke[]): Stroke[] {
+  const source = findCenter(strokes);
+  const target = findCenter(targetStrokes);
+  return mapPoints(strokes, ({ x, y }) => ({
+    x: x + target.x - source.x,
+    y: y + target.y - source.y,
+  }));
+}
+
 /** Returns `segmentCount + 1` points at equal arc-length steps, including both endpoints. */
 export function divideStroke(stroke: Stroke, segmentCount: number): Stroke {
   const step = measureStrokeLength(stroke) / segmentCount;

@@ -1,53 +1,108 @@
 import { getStrokeTemplate } from '../../data/strokes';
-import { cleanInk } from './cleanInk';
+import type { Stroke, StrokeTemplate } from '../../data/strokes/types';
+import { type Analysis, analyzeStrokes } from './analysis';
+import { cleanInk, removeTaps, smoothStrokes } from './cleanInk';
 import { warpStrokes } from './elasticMatch';
-import { denormalizeStrokes, reframeStrokes } from './frame';
-import { measureTotalLength } from './geometry';
+import { denormalizeStrokes } from './frame';
+import { centerStrokesOn, measureTotalLength } from './geometry';
+import { findDotFault, findInkFault } from './inkFault';
 import { computeOverlapScore } from './overlapScore';
-import { getAllAcceptedReferences, getCanonicalGlyph } from './references';
-import { describeShape } from './shape';
-import { findShapeFault, recognizeShape } from './shapeFault';
-import type { Drawing, DrawingGrade } from './types';
+import { buildAlignedOverlay, buildOverlay } from './overlay';
+import { getAllAcceptedReferences } from './references';
+import { findTips } from './tips';
+import type { Drawing, DrawingFault, DrawingGrade, Strictness } from './types';
 
-const PASSING_SCORES = { lenient: 0.55, normal: 0.7 };
-const LIMITS = {
-  lenient: { rivalRatio: 1.2, unfinishedRatio: 1.2, distance: 0.5 },
-  normal: { rivalRatio: 1.05, unfinishedRatio: 1.1, distance: 0.47 },
-};
+const PASSING_SCORES: Record<Strictness, number> = { lenient: 0.55, normal: 0.7 };
+/** U+0E3A is a dot, which has no shape to recognize. */
+const PHINTHU = 'ฺ';
+// A trace is unfinished when it is this much shorter than the template and leaves this much uncovered.
+const UNFINISHED_LENGTH_RATIO = 0.82;
+const UNFINISHED_MISSING_RATIO = 0.08;
 
-/** Builds the reference shapes, which the first `gradeDrawing` call otherwise does. */
+type Verdict = Pick<DrawingGrade, 'score' | 'isCorrect' | 'fault'>;
+type Assessment = Omit<DrawingGrade, 'tips'>;
+
+/** A clear fault scores 0. Without one, the score alone decides. */
+function decideVerdict(
+  clearFault: DrawingFault | null,
+  strictness: Strictness,
+  computeScore: () => number,
+): Verdict {
+  const score = clearFault ? 0 : computeScore();
+  const isCorrect = score >= PASSING_SCORES[strictness];
+  return { score, isCorrect, fault: isCorrect ? null : (clearFault ?? { kind: 'offShape' }) };
+}
+
+function assessInPlace(
+  { strokes, strictness }: Drawing,
+  modelStrokes: Stroke[],
+  fault: DrawingFault | null,
+): Assessment {
+  const verdict = decideVerdict(fault, strictness, () =>
+    computeOverlapScore(strokes, modelStrokes),
+  );
+  return { ...verdict, overlay: buildOverlay(strokes, modelStrokes) };
+}
+
+function assessTrace(
+  { strokes, strictness }: Drawing,
+  template: StrokeTemplate,
+  analysis: Analysis,
+): Assessment {
+  const overlay = buildOverlay(strokes, template.strokes);
+  const templateLength = measureTotalLength(template.strokes);
+  const isUnfinished =
+    measureTotalLength(overlay.missingStrokes) > UNFINISHED_MISSING_RATIO * templateLength &&
+    measureTotalLength(smoothStrokes(strokes)) <
+      UNFINISHED_LENGTH_RATIO * measureTotalLength(smoothStrokes(template.strokes));
+  const fault = analysis.fault ?? (isUnfinished ? { kind: 'unfinished' } : null);
+  const verdict = decideVerdict(fault, strictness, () =>
+    computeOverlapScore(strokes, template.strokes),
+  );
+  return { ...verdict, overlay };
+}
+
+/** Warps each component onto its nearest accepted shape, at its position in the template. */
+function computeAlignedScore({ writtenComponents }: Analysis): number {
+  const alignedInk = writtenComponents.flatMap(({ component, recognition: { ink, expected } }) =>
+    denormalizeStrokes(warpStrokes(ink.strokes, expected.match), component.frame),
+  );
+  const modelStrokes = writtenComponents.flatMap(({ component, recognition: { expected } }) =>
+    denormalizeStrokes(expected.reference.shape.strokes, component.frame),
+  );
+  return computeOverlapScore(alignedInk, modelStrokes);
+}
+
+function assessFreeDrawing({ strictness }: Drawing, analysis: Analysis): Assessment {
+  const verdict = decideVerdict(analysis.fault, strictness, () => computeAlignedScore(analysis));
+  return { ...verdict, overlay: buildAlignedOverlay({ ...analysis, fault: verdict.fault }) };
+}
+
+/** Builds the reference shapes, which the first call of `gradeDrawing` otherwise does. */
 export function prepareGrader(): void {
   getAllAcceptedReferences();
 }
 
-export function gradeDrawing({ glyph, strokes, mode, strictness }: Drawing): DrawingGrade {
+/** Grades ink against the stroke template of `glyph`. Throws if the glyph has no template. */
+export function gradeDrawing(rawDrawing: Drawing): DrawingGrade {
+  const drawing = { ...rawDrawing, strokes: cleanInk(rawDrawing.strokes) };
+  const { glyph, mode, strictness } = drawing;
   const template = getStrokeTemplate(glyph);
-  const ink = cleanInk(strokes);
-  const overlay = { modelStrokes: template.strokes, strayStrokes: [], missingStrokes: [] };
-  if (measureTotalLength(ink) < 0.03) {
-    return { score: 0, isCorrect: false, fault: { kind: 'unfinished' }, tips: [], overlay };
+  if (glyph.endsWith(PHINTHU) && drawing.strokes.length > 0) {
+    const dot =
+      mode === 'free' ? centerStrokesOn(template.strokes, drawing.strokes) : template.strokes;
+    return { ...assessInPlace(drawing, dot, findDotFault(drawing.strokes)), tips: [] };
   }
-  const shape = describeShape(ink);
-  const recognition = recognizeShape(shape, getCanonicalGlyph(glyph), getAllAcceptedReferences());
-  const fault = findShapeFault(shape, recognition, LIMITS[strictness]);
-  const { match, reference } = recognition.expected;
-  if (mode === 'free') {
-    overlay.modelStrokes = reframeStrokes(
-      template.strokes,
-      describeShape(template.strokes).frame,
-      shape.frame,
-    );
+  const strokes = removeTaps(drawing.strokes);
+  const inkFault = findInkFault(strokes);
+  if (inkFault) {
+    return { ...assessInPlace(drawing, template.strokes, inkFault), tips: [] };
   }
-  if (fault) {
-    return { score: 0, isCorrect: false, fault, tips: [], overlay };
-  }
-  const score =
+  const analysis = analyzeStrokes(glyph, strokes, strictness);
+  const assessment =
     mode === 'trace'
-      ? computeOverlapScore(ink, template.strokes)
-      : computeOverlapScore(
-          denormalizeStrokes(warpStrokes(shape.strokes, match), reference.shape.frame),
-          reference.strokes,
-        );
-  const isCorrect = score >= PASSING_SCORES[strictness];
-  return { score, isCorrect, fault: isCorrect ? null : { kind: 'offShape' }, tips: [], overlay };
+      ? assessTrace(drawing, template, analysis)
+      : assessFreeDrawing(drawing, analysis);
+  const tips = analysis.fault ? [] : findTips(template, strokes, analysis.writtenComponents);
+  return { ...assessment, tips };
 }

@@ -10,6 +10,12 @@ import { mapPoints, truncateStrokes } from './geometry';
 import { compareHistograms } from './histogram';
 import { describeShape, type Shape } from './shape';
 
+/** Glyphs that differ only by size or position, and therefore never compete. */
+const EQUIVALENT_GLYPHS = [
+  ['า', 'ๅ'],
+  ['ํ', '๐', 'ฺ'],
+];
+
 /** The fractions of a template's length at which its unfinished variants end. */
 const UNFINISHED_FRACTIONS = [0.75, 0.62, 0.5];
 /** A variant nearer than this to its template is the same shape, as a mirrored ๐ is. */
@@ -19,12 +25,11 @@ const MINIMUM_VARIANT_DISTANCE = 0.2;
 export interface Reference {
   glyph: string;
   kind: 'template' | 'handwritten' | 'mirrored' | 'unfinished';
-  strokes: Stroke[];
   shape: Shape;
 }
 
 function createReference(glyph: string, kind: Reference['kind'], strokes: Stroke[]): Reference {
-  return { glyph, kind, strokes, shape: describeShape(strokes) };
+  return { glyph, kind, shape: describeShape(strokes) };
 }
 
 /** Removes the placeholder from a glyph that has one code point, so that "◌า" and "า" are equal. */
@@ -44,6 +49,14 @@ export const getAllAcceptedReferences = once((): Reference[] => {
   return glyphs.flatMap(glyph => getAcceptedReferences(glyph));
 });
 
+/** Returns the accepted shapes of every glyph that a canonical glyph can be mistaken for. */
+export const getRivalReferences = memoize((glyph: string): Reference[] => {
+  const equivalentGlyphs = EQUIVALENT_GLYPHS.find(glyphs => glyphs.includes(glyph)) ?? [glyph];
+  return getAllAcceptedReferences().filter(
+    reference => !equivalentGlyphs.includes(reference.glyph),
+  );
+});
+
 function listUnfinishedForms(glyph: string): Stroke[][] {
   const { strokes, parts } = getStrokeTemplate(glyph);
   const omittedIndexLists = [
@@ -59,7 +72,10 @@ function listUnfinishedForms(glyph: string): Stroke[][] {
 /** Returns the mirrored and unfinished variants of the template of a canonical glyph. */
 export const getFaultyReferences = memoize((glyph: string): Reference[] => {
   const [template] = getAcceptedReferences(glyph);
-  const mirroredStrokes = mapPoints(template.strokes, ({ x, y }) => ({ x: 1 - x, y }));
+  const mirroredStrokes = mapPoints(getStrokeTemplate(glyph).strokes, ({ x, y }) => ({
+    x: 1 - x,
+    y,
+  }));
   return [
     createReference(glyph, 'mirrored', mirroredStrokes),
     ...listUnfinishedForms(glyph).map(strokes => createReference(glyph, 'unfinished', strokes)),

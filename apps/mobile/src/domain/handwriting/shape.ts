@@ -5,7 +5,7 @@ import { divideStroke, measureStrokeLength, measureTotalLength } from './geometr
 import { computeHistogram } from './histogram';
 
 /** Matching time grows with the square of this count. */
-const SAMPLE_COUNT = 48;
+const SAMPLE_COUNT = 44;
 
 export interface Sample extends Point {
   strokeIndex: number;

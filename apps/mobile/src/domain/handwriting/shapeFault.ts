@@ -1,123 +1,71 @@
-import minBy from 'lodash/minBy';
+import type { Comparison, Recognition } from './recognition';
+import type { DrawingFault, Strictness } from './types';
 
-import { type Correspondence, type ElasticMatch, matchElastically } from './elasticMatch';
-import { compareHistograms } from './histogram';
-import { getAcceptedReferences, getFaultyReferences, type Reference } from './references';
-import type { Shape } from './shape';
-import type { DrawingFault } from './types';
+/** Ink that is this many times farther from the expected glyph than from an alternative fails. */
+const MAXIMUM_DISTANCE_RATIOS: Record<Strictness, number> = { lenient: 1.18, normal: 1.04 };
+/** Scales the distance of a rival of another category, such as ๊ for ฒ, an unlikely mistake. */
+const OTHER_CATEGORY_PENALTY = 1.15;
+/** Breaks the tie where an unfinished glyph is another glyph, as ศ without its tail is ค. */
+const FAULTY_VARIANT_PENALTY = 1.05;
 
-/** Glyphs that differ only by size or position. */
-const EQUIVALENT_GLYPHS = [
-  ['า', 'ๅ'],
-  ['ํ', '๐', 'ฺ'],
-];
-const EXPECTED_CANDIDATE_COUNT = 2;
-const RIVAL_CANDIDATE_COUNT = 4;
-const FAULTY_CANDIDATE_COUNT = 1;
-const SHORTLIST_RATIO = 1.15;
+// Higher maximums and lower minimums are more lenient.
+const MAXIMUM_ELASTIC_ERROR = 0.45;
+const MINIMUM_LENGTH_RATIO = 0.62;
+const MAXIMUM_LENGTH_RATIO = 1.35;
+/** Ink within `NEAT_DISTANCE` of a reference may pass over it twice. */
+const MAXIMUM_NEAT_LENGTH_RATIO = 2.3;
+const NEAT_DISTANCE = 0.28;
+/** Beyond this distance an alternative is not named, since the learner would not recognize it. */
+const MAXIMUM_NAMED_DISTANCE = 0.4;
 
-export interface ShapeLimits {
-  rivalRatio: number;
-  unfinishedRatio: number;
-  distance: number;
+const CATEGORY_PATTERNS = [/^[ก-รลว-ฮ]$/, /^[๐-๙]$/];
+
+function getCategoryIndex({ reference }: Comparison): number {
+  return CATEGORY_PATTERNS.findIndex(pattern => pattern.test(reference.glyph));
 }
 
-interface Candidate {
-  reference: Reference;
-  histogramDistance: number;
-}
-
-export interface Comparison extends Candidate {
-  match: ElasticMatch;
-  distance: number;
-}
-
-export interface Recognition {
-  expected: Comparison;
-  rival: Comparison | undefined;
-  faulty: Comparison | undefined;
-}
-
-function shortlistReferences(
-  ink: Shape,
-  references: Reference[],
-  count: number,
-  maximumDistance: number,
-): Candidate[] {
-  const candidates: Candidate[] = [];
-  let bound = maximumDistance;
-  for (const reference of references) {
-    const histogramDistance = compareHistograms(ink.histogram, reference.shape.histogram, bound);
-    if (histogramDistance < bound) {
-      candidates.push({ reference, histogramDistance });
-      candidates.sort((first, second) => first.histogramDistance - second.histogramDistance);
-      candidates.splice(count);
-      bound = candidates[count - 1]?.histogramDistance ?? bound;
-    }
-  }
-  return candidates;
-}
-
-const POWER = 1.5;
-const FORWARD_SHARE = 0.6;
-const HISTOGRAM_SHARE = 0.5;
-function computeMeanCost(correspondences: Correspondence[]): number {
-  return correspondences.reduce((sum, { cost }) => sum + cost ** POWER, 0) / correspondences.length;
-}
-
-function findNearestReference(
-  ink: Shape,
-  references: Reference[],
-  count: number,
-  maximumDistance = Infinity,
-): Comparison | undefined {
-  const comparisons = shortlistReferences(ink, references, count, maximumDistance).map(
-    ({ reference, histogramDistance }) => {
-      const match = matchElastically(ink, reference.shape);
-      const error =
-        (FORWARD_SHARE * computeMeanCost(match.forward) +
-          (1 - FORWARD_SHARE) * computeMeanCost(match.backward)) **
-        (0.5 / POWER);
-      return {
-        reference,
-        histogramDistance,
-        match,
-        distance: histogramDistance ** HISTOGRAM_SHARE * error ** (1 - HISTOGRAM_SHARE),
-      };
-    },
-  );
-  return minBy(comparisons, comparison => comparison.distance);
-}
-
-export function recognizeShape(ink: Shape, glyph: string, references: Reference[]): Recognition {
-  const expected = findNearestReference(
-    ink,
-    getAcceptedReferences(glyph),
-    EXPECTED_CANDIDATE_COUNT,
-  )!;
-  const equivalents = EQUIVALENT_GLYPHS.find(glyphs => glyphs.includes(glyph)) ?? [glyph];
-  const rivals = references.filter(reference => !equivalents.includes(reference.glyph));
-  const bound = SHORTLIST_RATIO * expected.histogramDistance;
-  return {
-    expected,
-    rival: findNearestReference(ink, rivals, RIVAL_CANDIDATE_COUNT, bound),
-    faulty: findNearestReference(ink, getFaultyReferences(glyph), FAULTY_CANDIDATE_COUNT, bound),
-  };
-}
-
-export function findShapeFault(
-  ink: Shape,
-  { expected, rival, faulty }: Recognition,
-  limits: ShapeLimits,
-): DrawingFault | null {
-  if (rival && expected.distance > limits.rivalRatio * rival.distance) {
-    return { kind: 'otherCharacter', glyph: rival.reference.glyph };
-  }
-  if (faulty && expected.distance > limits.unfinishedRatio * faulty.distance) {
-    return { kind: faulty.reference.kind === 'mirrored' ? 'mirrored' : 'unfinished' };
-  }
-  if (ink.length > 1.5 * expected.reference.shape.length) {
+function findFitFault({ lengthRatio, distance, match }: Comparison): DrawingFault | null {
+  if (lengthRatio > (distance < NEAT_DISTANCE ? MAXIMUM_NEAT_LENGTH_RATIO : MAXIMUM_LENGTH_RATIO)) {
     return { kind: 'scribble' };
   }
-  return expected.distance > limits.distance ? { kind: 'offShape' } : null;
+  if (lengthRatio < MINIMUM_LENGTH_RATIO) {
+    return { kind: 'unfinished' };
+  }
+  return match.error > MAXIMUM_ELASTIC_ERROR ? { kind: 'offShape' } : null;
+}
+
+/** Returns the rival or faulty variant that the ink clearly resembles more than the expected glyph. */
+function findAlternative(
+  { expected, rival, faulty }: Recognition,
+  strictness: Strictness,
+): Comparison | undefined {
+  const isOtherCategory = rival && getCategoryIndex(rival) !== getCategoryIndex(expected);
+  const rivalDistance =
+    (rival?.distance ?? Infinity) * (isOtherCategory ? OTHER_CATEGORY_PENALTY : 1);
+  const faultyDistance = (faulty?.distance ?? Infinity) * FAULTY_VARIANT_PENALTY;
+  const maximumDistance =
+    MAXIMUM_DISTANCE_RATIOS[strictness] * Math.min(rivalDistance, faultyDistance);
+  if (expected.distance <= maximumDistance) {
+    return undefined;
+  }
+  return rivalDistance <= faultyDistance ? rival : faulty;
+}
+
+/** Returns the clear fault of recognized ink, if it has one. */
+export function findShapeFault(
+  recognition: Recognition,
+  strictness: Strictness,
+): DrawingFault | null {
+  const fitFault = findFitFault(recognition.expected);
+  const alternative = findAlternative(recognition, strictness);
+  if (!alternative) {
+    return fitFault;
+  }
+  if (alternative.distance > MAXIMUM_NAMED_DISTANCE || findFitFault(alternative)) {
+    return fitFault ?? { kind: 'offShape' };
+  }
+  const { kind, glyph } = alternative.reference;
+  return kind === 'mirrored' || kind === 'unfinished'
+    ? { kind }
+    : { kind: 'otherCharacter', glyph };
 }

@@ -1,0 +1,121 @@
+import { getStrokeTemplate } from '../../data/strokes';
+import type { Stroke, StrokeTemplate } from '../../data/strokes/types';
+import type { WrittenComponent } from './analysis';
+import { type ElasticMatch, matchElastically } from './elasticMatch';
+import { measureDistance } from './geometry';
+import { getAcceptedReferences } from './references';
+import type { Shape } from './shape';
+import type { DrawingTip } from './types';
+
+/** In normalized coordinates, where a glyph is about 3.5 high. A larger one gives fewer tips. */
+const START_TOLERANCE = 1.2;
+/** A stroke is reversed when the mean cosine of its angle to the template is below minus this. */
+const DIRECTION_BIAS = 0.3;
+/** A stroke that has turned by this many radians is circling, not just curving. */
+const LOOP_TURN = 1.25 * Math.PI;
+/** A loop that closes this many times later than the template's head is not the head. */
+const MAXIMUM_HEAD_LENGTH_RATIO = 2;
+/** Schools dispute the order of the strokes of this mark, but not their direction. */
+const MAI_CHATTAWA = '๋';
+
+interface Loop {
+  isClockwise: boolean;
+  /** The arc length from the start of the stroke at which it has turned by `LOOP_TURN`. */
+  length: number;
+}
+
+function findFirstLoop(stroke: Stroke): Loop | null {
+  let turn = 0;
+  let length = 0;
+  for (let index = 2; index < stroke.length; index++) {
+    const [start, middle, end] = stroke.slice(index - 2, index + 1);
+    const angle =
+      Math.atan2(end.y - middle.y, end.x - middle.x) -
+      Math.atan2(middle.y - start.y, middle.x - start.x);
+    turn += Math.atan2(Math.sin(angle), Math.cos(angle));
+    length += measureDistance(start, middle);
+    if (Math.abs(turn) >= LOOP_TURN) {
+      return { isClockwise: turn > 0, length };
+    }
+  }
+  return null;
+}
+
+function getTemplateShape({ component }: WrittenComponent): Shape {
+  return getAcceptedReferences(component.glyph)[0].shape;
+}
+
+function isStartWrong(written: WrittenComponent): boolean {
+  const inkStart = written.recognition.ink.strokes[0][0];
+  return [getTemplateShape(written), written.recognition.expected.reference.shape].every(
+    shape => measureDistance(inkStart, shape.strokes[0][0]) > START_TOLERANCE,
+  );
+}
+
+function isHeadReversed(written: WrittenComponent): boolean {
+  if (!getStrokeTemplate(written.component.glyph).parts[0].firstLoop || isStartWrong(written)) {
+    return false;
+  }
+  const head = findFirstLoop(getTemplateShape(written).strokes[0]);
+  const loop = findFirstLoop(written.recognition.ink.strokes[0]);
+  return (
+    head !== null &&
+    loop !== null &&
+    loop.isClockwise !== head.isClockwise &&
+    loop.length < MAXIMUM_HEAD_LENGTH_RATIO * head.length
+  );
+}
+
+function matchTemplate(written: WrittenComponent): ElasticMatch {
+  const { ink, expected } = written.recognition;
+  return expected.reference.kind === 'template'
+    ? expected.match
+    : matchElastically(ink, getTemplateShape(written));
+}
+
+/** Returns the indices of the template's strokes along which the ink mostly runs backward. */
+function findReversedStrokeIndices(written: WrittenComponent): number[] {
+  const { strokeIndices } = written.component;
+  const inkSamples = written.recognition.ink.samples;
+  const templateSamples = getTemplateShape(written).samples;
+  const agreements = strokeIndices.map(() => 0);
+  matchTemplate(written).forward.forEach(({ index }, inkIndex) => {
+    const { strokeIndex, angle } = templateSamples[index];
+    agreements[strokeIndex] += Math.cos(angle - inkSamples[inkIndex].angle) + DIRECTION_BIAS;
+  });
+  return strokeIndices.filter((_, index) => agreements[index] < 0);
+}
+
+/** Returns advice on how the components of `template` were written. It never affects the score. */
+export function findTips(
+  template: StrokeTemplate,
+  strokes: Stroke[],
+  writtenComponents: WrittenComponent[],
+): DrawingTip[] {
+  const { glyph, parts } = template;
+  const disputedIndices = parts.flatMap(part => part.disputedStrokeIndices);
+  const isUndisputed = (strokeIndex: number): boolean => !disputedIndices.includes(strokeIndex);
+  const undisputedComponents = writtenComponents.filter(({ component }) =>
+    isUndisputed(component.strokeIndices[0]),
+  );
+  const conditions: [DrawingTip, boolean][] = [
+    [
+      'wrongStart',
+      undisputedComponents.some(isStartWrong) ||
+        (isUndisputed(0) && writtenComponents[0].strokes[0] !== strokes[0]),
+    ],
+    [
+      'reversedDirection',
+      writtenComponents
+        .filter(written => !isHeadReversed(written))
+        .flatMap(findReversedStrokeIndices)
+        .some(index => isUndisputed(index) || glyph.endsWith(MAI_CHATTAWA)),
+    ],
+    ['wrongLoopDirection', undisputedComponents.some(isHeadReversed)],
+    [
+      'tooManyStrokes',
+      strokes.length > parts.reduce((count, part) => count + part.maximumStrokeCount, 0),
+    ],
+  ];
+  return conditions.filter(([, applies]) => applies).map(([tip]) => tip);
+}
