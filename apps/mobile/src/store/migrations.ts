@@ -21,6 +21,7 @@ const CREATE_WORD_TABLES = [
   `CREATE UNIQUE INDEX words_unique_text ON words (thai, meaning_key) WHERE source <> 'builtin'`,
   'CREATE INDEX words_by_rank ON words (rank_index) WHERE rank_index IS NOT NULL',
   'CREATE INDEX words_by_list_order ON words (list_order, created_at DESC)',
+  `CREATE INDEX own_words ON words (list_order, created_at DESC) WHERE source = 'user'`,
   'CREATE UNIQUE INDEX words_by_audio_path ON words (audio_path) WHERE audio_path IS NOT NULL',
   'CREATE TABLE word_list_version (version INTEGER NOT NULL) STRICT',
   'INSERT INTO word_list_version (version) VALUES (0)',

@@ -66,7 +66,7 @@ export interface CollectionRepository {
   listWordCollections(wordId: string): Promise<Collection[]>;
 }
 
-export interface SessionInput {
+interface SessionInput {
   exerciseType: ExerciseType | 'mixed';
   source: string;
   length: number;

@@ -24,7 +24,7 @@ export const THAI_BY_MEANING: Record<string, string> = {
 };
 
 /** Random values, of which each command takes those that it needs. */
-export interface CommandArguments {
+interface CommandArguments {
   meaning: string;
   fileWords: ModelFileWord[];
   audioKind: AudioChange['kind'];

@@ -24,14 +24,16 @@ const SENSE_LIST = `', ' || replace(replace(meaning_key, ';', ','), ' (', ', ') 
 const MATCHES_SENSE = `(instr(${SENSE_LIST}, ', ' || ?2 || ',')
   OR instr(${SENSE_LIST}, ', to ' || ?2 || ','))`;
 const MATCHES_WHOLE_WORD = `instr(replace(${SENSE_LIST}, ',', ' '), ' ' || ?2 || ' ')`;
+/** Far cheaper than the two above, so it is tested before them. */
+const MATCHES_WORD_START = `(instr(meaning_key, ?2) = 1 OR instr(meaning_key, ' ' || ?2))`;
 
 /** Lower is better. The romanisation key is lossy: "thank" has the same key as "taang". */
 const MATCH_RANK = `CASE
   WHEN thai = ?1 OR meaning_key = ?2 OR romanization = ?2 THEN 0
-  WHEN instr(meaning_key, ?2) AND ${MATCHES_SENSE} THEN 1
-  WHEN instr(meaning_key, ?2) AND ${MATCHES_WHOLE_WORD} THEN 2
+  WHEN ${MATCHES_WORD_START} AND ${MATCHES_SENSE} THEN 1
+  WHEN ${MATCHES_WORD_START} AND ${MATCHES_WHOLE_WORD} THEN 2
   WHEN romanization_key = ?3 THEN 3
-  WHEN instr(thai, ?1) = 1 OR instr(' ' || meaning_key, ' ' || ?2) THEN 4
+  WHEN instr(thai, ?1) = 1 OR ${MATCHES_WORD_START} THEN 4
   WHEN instr(romanization_key, ?3) = 1 THEN 5
   ELSE 6
 END`;
