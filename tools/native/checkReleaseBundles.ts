@@ -18,6 +18,8 @@ const HERMESC_PATH = path.join(
   'hermes-compiler/hermesc',
   HERMESC_BINARIES[process.platform] ?? 'linux64-bin/hermesc',
 );
+/** Gradle writes a source map by default, and Xcode because the project sets SOURCEMAP_FILE. */
+const HERMESC_FLAGS = ['-w', '-emit-binary', '-O', '-output-source-map'];
 
 function getFileSize(filePath: string): number {
   return fs.statSync(filePath).size;
@@ -50,9 +52,7 @@ function buildBundle(platform: Platform): ReleaseBundle {
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${assetsDirectory}`,
   ]);
-  // Gradle moves the debug information into a source map; Xcode leaves it in the bytecode.
-  const flags = platform === 'android' ? ['-O', '-output-source-map'] : ['-O'];
-  runCommand(HERMESC_PATH, ['-w', '-emit-binary', ...flags, '-out', bytecodePath, bundlePath]);
+  runCommand(HERMESC_PATH, [...HERMESC_FLAGS, '-out', bytecodePath, bundlePath]);
 
   return {
     modulePaths: readModulePaths(sourceMapPath),
