@@ -9,7 +9,7 @@ const WARP_RADIUS = 2;
 /** Compensates for averaging with samples that already lie on the reference. */
 const WARP_GAIN = 1.4;
 /** Stray ink weighs more than missing ink, since quick writing drops small details. */
-const FORWARD_ERROR_WEIGHT = 0.6;
+const STRAY_ERROR_WEIGHT = 0.6;
 
 /** The nearest sample of the other shape, by position and orientation. */
 interface Correspondence {
@@ -32,9 +32,12 @@ interface ControlPoint extends Point {
 }
 
 /** A smooth warp of the ink toward a reference, and the correspondences after it. */
-export interface ElasticMatch extends Correspondences {
+export interface ElasticMatch extends Pick<Correspondences, 'forward'> {
   controlPoints: ControlPoint[];
-  /** The cubic mean of the remaining distances, which a local difference raises sharply. */
+  /** How far the ink lies from the reference. */
+  strayError: number;
+  /** How far the reference lies from the ink. */
+  missingError: number;
   error: number;
 }
 
@@ -113,11 +116,10 @@ function warpPoint({ x, y }: Point, controlPoints: ControlPoint[]): Point {
   return { x: x + scale * offsetX, y: y + scale * offsetY };
 }
 
-function computeMeanCubedDistance(correspondences: Correspondence[]): number {
-  return (
-    correspondences.reduce((sum, { cost }) => sum + cost * Math.sqrt(cost), 0) /
-    correspondences.length
-  );
+/** Returns the cubic mean of the distances, which one differing section raises sharply. */
+function computeError(correspondences: Correspondence[]): number {
+  const total = correspondences.reduce((sum, { cost }) => sum + cost * Math.sqrt(cost), 0);
+  return Math.cbrt(total / correspondences.length);
 }
 
 /** Warps once only: further iterations absorb the small differences between look-alikes. */
@@ -125,11 +127,12 @@ export function matchElastically(ink: Shape, reference: Shape): ElasticMatch {
   const controlPoints = computeControlPoints(ink.samples, reference.samples);
   const positions = ink.samples.map(sample => warpPoint(sample, controlPoints));
   const { forward, backward } = findCorrespondences(ink.samples, positions, reference.samples);
+  const strayError = computeError(forward);
+  const missingError = computeError(backward);
   const error = Math.cbrt(
-    FORWARD_ERROR_WEIGHT * computeMeanCubedDistance(forward) +
-      (1 - FORWARD_ERROR_WEIGHT) * computeMeanCubedDistance(backward),
+    STRAY_ERROR_WEIGHT * strayError ** 3 + (1 - STRAY_ERROR_WEIGHT) * missingError ** 3,
   );
-  return { controlPoints, forward, backward, error };
+  return { controlPoints, forward, strayError, missingError, error };
 }
 
 /** Applies the warp of `match` to `strokes`, which are in the ink's normalized coordinates. */

@@ -14,6 +14,7 @@ import { describeShape, type Shape } from './shape';
 const EQUIVALENT_GLYPHS = [
   ['า', 'ๅ'],
   ['ํ', '๐', 'ฺ'],
+  ['็', '๘'],
 ];
 
 /** The fractions of a template's length at which its unfinished variants end. */

@@ -1,51 +1,68 @@
 import type { Comparison, Recognition } from './recognition';
 import type { DrawingFault, Strictness } from './types';
 
+// In this file a higher maximum and a lower minimum are more lenient.
+
 /** Ink that is this many times farther from the expected glyph than from an alternative fails. */
 const MAXIMUM_DISTANCE_RATIOS: Record<Strictness, number> = { lenient: 1.18, normal: 1.04 };
 /** Scales the distance of a rival of another category, such as ๊ for ฒ, an unlikely mistake. */
-const OTHER_CATEGORY_PENALTY = 1.15;
+const OTHER_CATEGORY_PENALTY = 1.2;
 /** Breaks the tie where an unfinished glyph is another glyph, as ศ without its tail is ค. */
 const FAULTY_VARIANT_PENALTY = 1.05;
-
-// Higher maximums and lower minimums are more lenient.
-const MAXIMUM_ELASTIC_ERROR = 0.45;
-const MINIMUM_LENGTH_RATIO = 0.62;
-const MAXIMUM_LENGTH_RATIO = 1.35;
-/** Ink within `NEAT_DISTANCE` of a reference may pass over it twice. */
-const MAXIMUM_NEAT_LENGTH_RATIO = 2.3;
-const NEAT_DISTANCE = 0.28;
+/** Ink within this distance of a reference is a neat copy of it. */
+const NEAT_DISTANCE = 0.25;
 /** Beyond this distance an alternative is not named, since the learner would not recognize it. */
-const MAXIMUM_NAMED_DISTANCE = 0.4;
+const MAXIMUM_NAMED_DISTANCE = 0.42;
 
+const MAXIMUM_ERROR = 0.425;
+/** A missing error that exceeds the stray error by more than this means an omitted section. */
+const MAXIMUM_MISSING_EXCESSES: Record<Strictness, number> = { lenient: 0.2, normal: 0.13 };
+const MINIMUM_LENGTH_RATIO = 0.62;
+const MAXIMUM_LENGTH_RATIO = 1.3;
+/** A neat copy may go over its line twice. */
+const MAXIMUM_NEAT_LENGTH_RATIO = 2.3;
+
+/** Consonants and digits. Vowels and signs match neither and form the third category. */
 const CATEGORY_PATTERNS = [/^[ก-รลว-ฮ]$/, /^[๐-๙]$/];
 
 function getCategoryIndex({ reference }: Comparison): number {
   return CATEGORY_PATTERNS.findIndex(pattern => pattern.test(reference.glyph));
 }
 
-function findFitFault({ lengthRatio, distance, match }: Comparison): DrawingFault | null {
+/** Judges the ink against one reference, without regard to any other. */
+function findFitFault(
+  { lengthRatio, distance, match }: Comparison,
+  strictness: Strictness,
+): DrawingFault | null {
   if (lengthRatio > (distance < NEAT_DISTANCE ? MAXIMUM_NEAT_LENGTH_RATIO : MAXIMUM_LENGTH_RATIO)) {
     return { kind: 'scribble' };
   }
-  if (lengthRatio < MINIMUM_LENGTH_RATIO) {
+  const missingExcess = match.missingError - match.strayError;
+  if (lengthRatio < MINIMUM_LENGTH_RATIO || missingExcess > MAXIMUM_MISSING_EXCESSES[strictness]) {
     return { kind: 'unfinished' };
   }
-  return match.error > MAXIMUM_ELASTIC_ERROR ? { kind: 'offShape' } : null;
+  // Surplus ink lies near more of any reference, so it has to fit more closely.
+  const surplusFactor = Math.min(Math.max(lengthRatio, 1), MAXIMUM_LENGTH_RATIO);
+  return match.error * surplusFactor > MAXIMUM_ERROR ? { kind: 'offShape' } : null;
 }
 
-/** Returns the rival or faulty variant that the ink clearly resembles more than the expected glyph. */
-function findAlternative(
-  { expected, rival, faulty }: Recognition,
-  strictness: Strictness,
-): Comparison | undefined {
-  const isOtherCategory = rival && getCategoryIndex(rival) !== getCategoryIndex(expected);
-  const rivalDistance =
-    (rival?.distance ?? Infinity) * (isOtherCategory ? OTHER_CATEGORY_PENALTY : 1);
-  const faultyDistance = (faulty?.distance ?? Infinity) * FAULTY_VARIANT_PENALTY;
-  const maximumDistance =
-    MAXIMUM_DISTANCE_RATIOS[strictness] * Math.min(rivalDistance, faultyDistance);
-  if (expected.distance <= maximumDistance) {
+function computeRivalDistance({ expected, rival }: Recognition): number {
+  if (!rival) {
+    return Infinity;
+  }
+  const isSameCategory = getCategoryIndex(rival) === getCategoryIndex(expected);
+  return isSameCategory ? rival.distance : OTHER_CATEGORY_PENALTY * rival.distance;
+}
+
+/** Returns the rival or faulty variant that the ink resembles clearly more than the expected glyph. */
+function findAlternative(recognition: Recognition, strictness: Strictness): Comparison | undefined {
+  const { expected, rival, faulty } = recognition;
+  const rivalDistance = computeRivalDistance(recognition);
+  const faultyDistance = FAULTY_VARIANT_PENALTY * (faulty?.distance ?? Infinity);
+  const distance = Math.min(rivalDistance, faultyDistance);
+  // Leniency is for ambiguous ink, and a neat look-alike is not ambiguous.
+  const maximumRatio = MAXIMUM_DISTANCE_RATIOS[distance < NEAT_DISTANCE ? 'normal' : strictness];
+  if (expected.distance <= maximumRatio * distance) {
     return undefined;
   }
   return rivalDistance <= faultyDistance ? rival : faulty;
@@ -56,12 +73,12 @@ export function findShapeFault(
   recognition: Recognition,
   strictness: Strictness,
 ): DrawingFault | null {
-  const fitFault = findFitFault(recognition.expected);
+  const fitFault = findFitFault(recognition.expected, strictness);
   const alternative = findAlternative(recognition, strictness);
   if (!alternative) {
     return fitFault;
   }
-  if (alternative.distance > MAXIMUM_NAMED_DISTANCE || findFitFault(alternative)) {
+  if (alternative.distance > MAXIMUM_NAMED_DISTANCE || findFitFault(alternative, 'lenient')) {
     return fitFault ?? { kind: 'offShape' };
   }
   const { kind, glyph } = alternative.reference;

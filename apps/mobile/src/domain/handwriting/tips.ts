@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import { getStrokeTemplate } from '../../data/strokes';
 import type { Stroke, StrokeTemplate } from '../../data/strokes/types';
 import type { WrittenComponent } from './analysis';
@@ -20,7 +22,7 @@ const MAI_CHATTAWA = '๋';
 
 interface Loop {
   isClockwise: boolean;
-  /** The arc length from the start of the stroke at which it has turned by `LOOP_TURN`. */
+  /** The arc length from the start of the stroke, extrapolated to one full turn. */
   length: number;
 }
 
@@ -35,7 +37,7 @@ function findFirstLoop(stroke: Stroke): Loop | null {
     turn += Math.atan2(Math.sin(angle), Math.cos(angle));
     length += measureDistance(start, middle);
     if (Math.abs(turn) >= LOOP_TURN) {
-      return { isClockwise: turn > 0, length };
+      return { isClockwise: turn > 0, length: (length * 2 * Math.PI) / Math.abs(turn) };
     }
   }
   return null;
@@ -52,17 +54,20 @@ function isStartWrong(written: WrittenComponent): boolean {
   );
 }
 
+function findTemplateHead(written: WrittenComponent): Loop | null {
+  const [{ firstLoop }] = getStrokeTemplate(written.component.glyph).parts;
+  return firstLoop && findFirstLoop(getTemplateShape(written).strokes[0]);
+}
+
 function isHeadReversed(written: WrittenComponent): boolean {
-  if (!getStrokeTemplate(written.component.glyph).parts[0].firstLoop || isStartWrong(written)) {
-    return false;
-  }
-  const head = findFirstLoop(getTemplateShape(written).strokes[0]);
+  const head = findTemplateHead(written);
   const loop = findFirstLoop(written.recognition.ink.strokes[0]);
   return (
     head !== null &&
     loop !== null &&
     loop.isClockwise !== head.isClockwise &&
-    loop.length < MAXIMUM_HEAD_LENGTH_RATIO * head.length
+    loop.length < MAXIMUM_HEAD_LENGTH_RATIO * head.length &&
+    !isStartWrong(written)
   );
 }
 
@@ -77,11 +82,15 @@ function matchTemplate(written: WrittenComponent): ElasticMatch {
 function findReversedStrokeIndices(written: WrittenComponent): number[] {
   const { strokeIndices } = written.component;
   const inkSamples = written.recognition.ink.samples;
-  const templateSamples = getTemplateShape(written).samples;
+  const { samples, length } = getTemplateShape(written);
+  // The head has a tip of its own, and is most of a mark such as U+0E38.
+  const headSampleCount = (samples.length * (findTemplateHead(written)?.length ?? 0)) / length;
   const agreements = strokeIndices.map(() => 0);
   matchTemplate(written).forward.forEach(({ index }, inkIndex) => {
-    const { strokeIndex, angle } = templateSamples[index];
-    agreements[strokeIndex] += Math.cos(angle - inkSamples[inkIndex].angle) + DIRECTION_BIAS;
+    if (index >= headSampleCount) {
+      const { strokeIndex, angle } = samples[index];
+      agreements[strokeIndex] += Math.cos(angle - inkSamples[inkIndex].angle) + DIRECTION_BIAS;
+    }
   });
   return strokeIndices.filter((_, index) => agreements[index] < 0);
 }
@@ -98,24 +107,16 @@ export function findTips(
   const undisputedComponents = writtenComponents.filter(({ component }) =>
     isUndisputed(component.strokeIndices[0]),
   );
+  const startsWithLaterComponent =
+    isUndisputed(0) && writtenComponents[0].strokes[0] !== strokes[0];
+  const isReversed = writtenComponents
+    .flatMap(findReversedStrokeIndices)
+    .some(index => isUndisputed(index) || glyph.endsWith(MAI_CHATTAWA));
   const conditions: [DrawingTip, boolean][] = [
-    [
-      'wrongStart',
-      undisputedComponents.some(isStartWrong) ||
-        (isUndisputed(0) && writtenComponents[0].strokes[0] !== strokes[0]),
-    ],
-    [
-      'reversedDirection',
-      writtenComponents
-        .filter(written => !isHeadReversed(written))
-        .flatMap(findReversedStrokeIndices)
-        .some(index => isUndisputed(index) || glyph.endsWith(MAI_CHATTAWA)),
-    ],
-    ['wrongLoopDirection', undisputedComponents.some(isHeadReversed)],
-    [
-      'tooManyStrokes',
-      strokes.length > parts.reduce((count, part) => count + part.maximumStrokeCount, 0),
-    ],
+    ['wrongStart', startsWithLaterComponent || undisputedComponents.some(isStartWrong)],
+    ['reversedDirection', isReversed],
+    ['wrongLoopDirection', !isReversed && undisputedComponents.some(isHeadReversed)],
+    ['tooManyStrokes', strokes.length > sumBy(parts, part => part.maximumStrokeCount)],
   ];
   return conditions.filter(([, applies]) => applies).map(([tip]) => tip);
 }
