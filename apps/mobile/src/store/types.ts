@@ -40,6 +40,8 @@ export interface WordReader {
   /** The best-ranked common word of each spelling that has one, in the order of `spellings`. */
   getCommonWordsBySpelling(spellings: string[]): Promise<Word[]>;
   getCommonWordsContaining(text: string, limit: number): Promise<Word[]>;
+  /** Those of `wordIds` whose meaning also belongs to a word with another spelling. */
+  getIdsWithSharedMeaning(wordIds: string[]): Promise<string[]>;
 }
 
 export interface WordWriter {

@@ -107,3 +107,8 @@ test('getCommonWordsContaining returns the best-ranked words up to the limit', a
   const words = await repository.words.getCommonWordsContaining('ว', 2);
   expect(getIds(words)).toEqual(['hello', 'rice']);
 });
+
+test('getIdsWithSharedMeaning returns the requested words that have a synonym', async () => {
+  await repository.words.createWord(buildWordInput({ thai: 'ทาน', meaning: 'To eat' }));
+  expect(await repository.words.getIdsWithSharedMeaning(['rice', 'eat'])).toEqual(['eat']);
+});

@@ -48,5 +48,19 @@ export function createWordReader(context: StoreContext): WordReader {
          WHERE rank_index IS NOT NULL AND instr(thai, ?) ORDER BY rank_index LIMIT ?`,
         [text, limit],
       ),
+
+    async getIdsWithSharedMeaning(wordIds) {
+      const rows = await context.connection.execute<{ id: string }>(
+        `WITH requested AS (
+           SELECT id, meaning_key FROM words WHERE id IN (SELECT value FROM json_each(?))
+         )
+         SELECT id FROM requested WHERE meaning_key IN (
+           SELECT meaning_key FROM words WHERE meaning_key IN (SELECT meaning_key FROM requested)
+           GROUP BY meaning_key HAVING count(DISTINCT thai) > 1
+         )`,
+        [JSON.stringify(wordIds)],
+      );
+      return rows.map(row => row.id);
+    },
   };
 }
