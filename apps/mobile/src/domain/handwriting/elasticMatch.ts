@@ -1,5 +1,5 @@
 import type { Point, Stroke } from '../../data/strokes/types';
-import { mapPoints } from './geometry';
+import { mapPoints, resampleStrokes } from './geometry';
 import type { Sample, Shape } from './shape';
 
 /** The cost of a difference in orientation, relative to a squared normalized distance. */
@@ -8,6 +8,8 @@ const ORIENTATION_WEIGHT = 0.1;
 const WARP_RADIUS = 2;
 /** Compensates for averaging with samples that already lie on the reference. */
 const WARP_GAIN = 1.4;
+/** The normalized distance between the points of aligned strokes. */
+const ALIGNMENT_STEP = 0.25;
 /** Stray ink weighs more than missing ink, since quick writing drops small details. */
 const STRAY_ERROR_WEIGHT = 0.6;
 
@@ -32,8 +34,10 @@ interface ControlPoint extends Point {
 }
 
 /** A smooth warp of the ink toward a reference, and the correspondences after it. */
-export interface ElasticMatch extends Pick<Correspondences, 'forward'> {
+export interface ElasticMatch extends Correspondences {
   controlPoints: ControlPoint[];
+  /** The warped position of each ink sample. */
+  positions: Point[];
   /** How far the ink lies from the reference. */
   strayError: number;
   /** How far the reference lies from the ink. */
@@ -80,9 +84,12 @@ function findCorrespondences(
   return { forward, backward };
 }
 
-function computeControlPoints(ink: Sample[], reference: Sample[]): ControlPoint[] {
-  const { forward, backward } = findCorrespondences(ink, ink, reference);
-  const controlPoints = ink.map(({ x, y }) => ({ x, y, offsetX: 0, offsetY: 0, count: 0 }));
+function computeControlPoints(
+  positions: Point[],
+  reference: Sample[],
+  { forward, backward }: Correspondences,
+): ControlPoint[] {
+  const controlPoints = positions.map(({ x, y }) => ({ x, y, offsetX: 0, offsetY: 0, count: 0 }));
   const addOffset = (controlPoint: ControlPoint, target: Point): void => {
     controlPoint.offsetX += target.x - controlPoint.x;
     controlPoint.offsetY += target.y - controlPoint.y;
@@ -124,7 +131,12 @@ function computeError(correspondences: Correspondence[]): number {
 
 /** Warps once only: further iterations absorb the small differences between look-alikes. */
 export function matchElastically(ink: Shape, reference: Shape): ElasticMatch {
-  const controlPoints = computeControlPoints(ink.samples, reference.samples);
+  const initialCorrespondences = findCorrespondences(ink.samples, ink.samples, reference.samples);
+  const controlPoints = computeControlPoints(
+    ink.samples,
+    reference.samples,
+    initialCorrespondences,
+  );
   const positions = ink.samples.map(sample => warpPoint(sample, controlPoints));
   const { forward, backward } = findCorrespondences(ink.samples, positions, reference.samples);
   const strayError = computeError(forward);
@@ -132,10 +144,13 @@ export function matchElastically(ink: Shape, reference: Shape): ElasticMatch {
   const error = Math.cbrt(
     STRAY_ERROR_WEIGHT * strayError ** 3 + (1 - STRAY_ERROR_WEIGHT) * missingError ** 3,
   );
-  return { controlPoints, forward, strayError, missingError, error };
+  return { controlPoints, positions, forward, backward, strayError, missingError, error };
 }
 
-/** Applies the warp of `match` to `strokes`, which are in the ink's normalized coordinates. */
-export function warpStrokes(strokes: Stroke[], match: ElasticMatch): Stroke[] {
-  return mapPoints(strokes, point => warpPoint(point, match.controlPoints));
+/** Returns the strokes of `ink` after the warp of `match` and one more, for scoring. */
+export function alignStrokes(ink: Shape, reference: Shape, match: ElasticMatch): Stroke[] {
+  const refinement = computeControlPoints(match.positions, reference.samples, match);
+  return mapPoints(resampleStrokes(ink.strokes, ALIGNMENT_STEP), point =>
+    warpPoint(warpPoint(point, match.controlPoints), refinement),
+  );
 }

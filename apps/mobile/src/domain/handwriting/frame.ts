@@ -5,6 +5,8 @@ import { mapPoints } from './geometry';
 const MINIMUM_ASPECT_RATIO = 0.4;
 /** 1 normalizes the aspect ratio away and 0.5 preserves it. */
 const ASPECT_NORMALIZATION = 0.7;
+/** The fraction of the estimated slant that is removed. */
+const SLANT_NORMALIZATION = 0.7;
 /** Pulls the slant of a shape with few upright segments toward 0. */
 const SLANT_REGULARIZATION = 0.05;
 
@@ -54,7 +56,8 @@ function computeMoments(strokes: Stroke[]): Moments {
     varianceX: sums.xx / sums.length - center.x * center.x,
     varianceY: sums.yy / sums.length - center.y * center.y,
     covariance: sums.xy / sums.length - center.x * center.y,
-    slant: sums.uprightX / (sums.uprightY + SLANT_REGULARIZATION * sums.length),
+    slant:
+      (SLANT_NORMALIZATION * sums.uprightX) / (sums.uprightY + SLANT_REGULARIZATION * sums.length),
   };
 }
 

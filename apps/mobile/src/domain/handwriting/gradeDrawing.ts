@@ -2,13 +2,13 @@ import { getStrokeTemplate } from '../../data/strokes';
 import type { Stroke, StrokeTemplate } from '../../data/strokes/types';
 import { type Analysis, analyzeStrokes } from './analysis';
 import { cleanInk, removeTaps, smoothStrokes } from './cleanInk';
-import { warpStrokes } from './elasticMatch';
+import { alignStrokes } from './elasticMatch';
 import { denormalizeStrokes } from './frame';
 import { centerStrokesOn, measureTotalLength } from './geometry';
 import { findDotFault, findInkFault } from './inkFault';
 import { computeOverlapScore } from './overlapScore';
 import { buildAlignedOverlay, buildOverlay } from './overlay';
-import { getAllAcceptedReferences } from './references';
+import { getAllReferences } from './references';
 import { findTips } from './tips';
 import type { Drawing, DrawingFault, DrawingGrade, Strictness } from './types';
 
@@ -65,7 +65,10 @@ function assessTrace(
 /** Warps each component onto its nearest accepted shape, at its position in the template. */
 function computeAlignedScore({ writtenComponents }: Analysis): number {
   const alignedInk = writtenComponents.flatMap(({ component, recognition: { ink, expected } }) =>
-    denormalizeStrokes(warpStrokes(ink.strokes, expected.match), component.frame),
+    denormalizeStrokes(
+      alignStrokes(ink, expected.reference.shape, expected.match),
+      component.frame,
+    ),
   );
   const modelStrokes = writtenComponents.flatMap(({ component, recognition: { expected } }) =>
     denormalizeStrokes(expected.reference.shape.strokes, component.frame),
@@ -80,7 +83,7 @@ function assessFreeDrawing({ strictness }: Drawing, analysis: Analysis): Assessm
 
 /** Builds the reference shapes, which the first call of `gradeDrawing` otherwise does. */
 export function prepareGrader(): void {
-  getAllAcceptedReferences();
+  getAllReferences();
 }
 
 /** Grades ink against the stroke template of `glyph`. Throws if the glyph has no template. */

@@ -8,6 +8,7 @@ import { PLACEHOLDER } from '../../data/strokes/glyphLayout';
 import type { Stroke } from '../../data/strokes/types';
 import { mapPoints, truncateStrokes } from './geometry';
 import { compareHistograms } from './histogram';
+import { createScribbleForms } from './scribbleForms';
 import { describeShape, type Shape } from './shape';
 
 /** Glyphs that differ only by size or position, and therefore never compete. */
@@ -24,8 +25,9 @@ const MINIMUM_VARIANT_DISTANCE = 0.2;
 
 /** A shape that ink is compared with: `glyph` written properly or with a typical fault. */
 export interface Reference {
+  /** Empty for a scribble. */
   glyph: string;
-  kind: 'template' | 'handwritten' | 'mirrored' | 'unfinished';
+  kind: 'template' | 'handwritten' | 'mirrored' | 'unfinished' | 'scribble';
   shape: Shape;
 }
 
@@ -45,17 +47,19 @@ export const getAcceptedReferences = memoize((glyph: string): Reference[] => [
   ...getHandwrittenForms(glyph).map(strokes => createReference(glyph, 'handwritten', strokes)),
 ]);
 
-export const getAllAcceptedReferences = once((): Reference[] => {
+/** Returns the accepted shapes of every glyph, and the scribbles. */
+export const getAllReferences = once((): Reference[] => {
   const glyphs = uniq([...TEMPLATE_CODE_POINTS, ...VOWEL_FORM_GLYPHS.map(getCanonicalGlyph)]);
-  return glyphs.flatMap(glyph => getAcceptedReferences(glyph));
+  return [
+    ...glyphs.flatMap(glyph => getAcceptedReferences(glyph)),
+    ...createScribbleForms().map(strokes => createReference('', 'scribble', strokes)),
+  ];
 });
 
-/** Returns the accepted shapes of every glyph that a canonical glyph can be mistaken for. */
+/** Returns the shapes that a canonical glyph can be mistaken for. */
 export const getRivalReferences = memoize((glyph: string): Reference[] => {
   const equivalentGlyphs = EQUIVALENT_GLYPHS.find(glyphs => glyphs.includes(glyph)) ?? [glyph];
-  return getAllAcceptedReferences().filter(
-    reference => !equivalentGlyphs.includes(reference.glyph),
-  );
+  return getAllReferences().filter(reference => !equivalentGlyphs.includes(reference.glyph));
 });
 
 function listUnfinishedForms(glyph: string): Stroke[][] {

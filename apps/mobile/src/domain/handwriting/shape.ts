@@ -1,11 +1,14 @@
+import sum from 'lodash/sum';
+
 import type { Point, Stroke } from '../../data/strokes/types';
 import { smoothStrokes } from './cleanInk';
 import { computeFrame, type Frame, normalizeStrokes } from './frame';
-import { divideStroke, measureStrokeLength, measureTotalLength } from './geometry';
+import { divideStroke, measureStrokeLength } from './geometry';
 import { computeHistogram } from './histogram';
 
 /** Matching time grows with the square of this count. */
-const SAMPLE_COUNT = 44;
+const MAXIMUM_SAMPLE_COUNT = 52;
+const MINIMUM_SAMPLE_STEP = 0.28;
 
 export interface Sample extends Point {
   strokeIndex: number;
@@ -46,13 +49,16 @@ function sampleStroke(stroke: Stroke, strokeIndex: number, step: number): Sample
   return samples;
 }
 
-/** `sourceStrokes` must have a positive length and fewer than `2 × SAMPLE_COUNT` strokes. */
+/** `sourceStrokes` must have a positive length. */
 export function describeShape(sourceStrokes: Stroke[]): Shape {
   const smoothedStrokes = smoothStrokes(sourceStrokes);
   const frame = computeFrame(smoothedStrokes);
   const strokes = normalizeStrokes(smoothedStrokes, frame);
-  const length = measureTotalLength(strokes);
-  const step = length / SAMPLE_COUNT;
+  const strokeLengths = strokes.map(measureStrokeLength);
+  const length = sum(strokeLengths);
+  const preferredStep = Math.max(MINIMUM_SAMPLE_STEP, length / MAXIMUM_SAMPLE_COUNT);
+  // Scattered specks would otherwise have no sample at all.
+  const step = Math.min(preferredStep, Math.max(...strokeLengths));
   const samples = strokes.flatMap((stroke, index) => sampleStroke(stroke, index, step));
   return { frame, strokes, length, samples, histogram: computeHistogram(samples) };
 }

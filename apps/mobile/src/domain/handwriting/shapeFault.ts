@@ -1,10 +1,14 @@
+import { compareHistograms } from './histogram';
 import type { Comparison, Recognition } from './recognition';
 import type { DrawingFault, Strictness } from './types';
 
 // In this file a higher maximum and a lower minimum are more lenient.
 
-/** Ink that is this many times farther from the expected glyph than from an alternative fails. */
-const MAXIMUM_DISTANCE_RATIOS: Record<Strictness, number> = { lenient: 1.18, normal: 1.04 };
+/**
+ * The fraction by which ink may be farther from the expected glyph than from an alternative, per
+ * unit of histogram distance between the two. Look-alikes thus get the least tolerance.
+ */
+const MAXIMUM_MARGINS: Record<Strictness, number> = { lenient: 0.24, normal: 0 };
 /** Scales the distance of a rival of another category, such as ๊ for ฒ, an unlikely mistake. */
 const OTHER_CATEGORY_PENALTY = 1.2;
 /** Breaks the tie where an unfinished glyph is another glyph, as ศ without its tail is ค. */
@@ -14,11 +18,11 @@ const NEAT_DISTANCE = 0.25;
 /** Beyond this distance an alternative is not named, since the learner would not recognize it. */
 const MAXIMUM_NAMED_DISTANCE = 0.42;
 
-const MAXIMUM_ERROR = 0.425;
+const MAXIMUM_ERROR = 0.48;
 /** A missing error that exceeds the stray error by more than this means an omitted section. */
-const MAXIMUM_MISSING_EXCESSES: Record<Strictness, number> = { lenient: 0.2, normal: 0.13 };
+const MAXIMUM_MISSING_EXCESSES: Record<Strictness, number> = { lenient: 0.24, normal: 0.15 };
 const MINIMUM_LENGTH_RATIO = 0.62;
-const MAXIMUM_LENGTH_RATIO = 1.3;
+const MAXIMUM_LENGTH_RATIO = 1.4;
 /** A neat copy may go over its line twice. */
 const MAXIMUM_NEAT_LENGTH_RATIO = 2.3;
 
@@ -59,13 +63,16 @@ function findAlternative(recognition: Recognition, strictness: Strictness): Comp
   const { expected, rival, faulty } = recognition;
   const rivalDistance = computeRivalDistance(recognition);
   const faultyDistance = FAULTY_VARIANT_PENALTY * (faulty?.distance ?? Infinity);
-  const distance = Math.min(rivalDistance, faultyDistance);
-  // Leniency is for ambiguous ink, and a neat look-alike is not ambiguous.
-  const maximumRatio = MAXIMUM_DISTANCE_RATIOS[distance < NEAT_DISTANCE ? 'normal' : strictness];
-  if (expected.distance <= maximumRatio * distance) {
+  const alternative = rivalDistance <= faultyDistance ? rival : faulty;
+  if (!alternative) {
     return undefined;
   }
-  return rivalDistance <= faultyDistance ? rival : faulty;
+  const separation = compareHistograms(
+    expected.reference.shape.histogram,
+    alternative.reference.shape.histogram,
+  );
+  const margin = expected.distance / Math.min(rivalDistance, faultyDistance) - 1;
+  return margin > MAXIMUM_MARGINS[strictness] * separation ? alternative : undefined;
 }
 
 /** Returns the clear fault of recognized ink, if it has one. */
@@ -82,7 +89,7 @@ export function findShapeFault(
     return fitFault ?? { kind: 'offShape' };
   }
   const { kind, glyph } = alternative.reference;
-  return kind === 'mirrored' || kind === 'unfinished'
-    ? { kind }
-    : { kind: 'otherCharacter', glyph };
+  return kind === 'template' || kind === 'handwritten'
+    ? { kind: 'otherCharacter', glyph }
+    : { kind };
 }
