@@ -99,6 +99,11 @@ module.exports = {
   rules: { curly: 'error', 'import/no-duplicates': 'error' },
   overrides: [
     {
+      files: ['*.js'],
+      parser: 'espree',
+      parserOptions: { ecmaVersion: 2023, ecmaFeatures: { jsx: true } },
+    },
+    {
       files: ['*.ts', '*.tsx'],
       excludedFiles: TEST_FILES,
       rules: {

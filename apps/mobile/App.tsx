@@ -11,16 +11,22 @@ import { PronouncerContext } from './src/hooks/usePronunciation';
 import { SettingsContext, useSetting } from './src/hooks/useSettings';
 import { AppRoot } from './src/navigation/AppRoot';
 import { createPronouncer } from './src/services/pronouncer';
-import { ServicesContext } from './src/services/ServicesContext';
+import { ServicesContext, useServices } from './src/services/ServicesContext';
 import type { Services } from './src/services/types';
 import { createSettingsStore } from './src/store/settings';
 import { ThemeProvider } from './src/theme/ThemeProvider';
 
 function ThemedApp(): ReactNode {
+  const { systemAppearance } = useServices();
+  const theme = useSetting('theme');
+  useEffect(() => {
+    systemAppearance.setTheme(theme);
+  }, [systemAppearance, theme]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <ThemeProvider preference={useSetting('theme')}>
+        <ThemeProvider preference={theme}>
           <ErrorBoundary>
             <ToastHost>
               <AppRoot />

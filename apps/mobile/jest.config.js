@@ -4,7 +4,10 @@ module.exports = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/services/native/**/*.test.ts'],
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  globalSetup: '<rootDir>/test/setup/writeNativeStyles.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/configureEnvironment.js'],
+  moduleNameMapper: { '\\.css$': '<rootDir>/test/setup/registerNativeStyles.js' },
   transform: { '\\.(m?js|tsx?)$': ['babel-jest', { cwd: __dirname }] },
   transformIgnorePatterns: [
     'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@shopify/flash-list|nativewind|lucide-react-native)/)',

@@ -9,6 +9,13 @@ function applySystemBars(): void {
   document.body.classList.toggle('has-system-bars', readPreviewOptions().hasSystemBars === true);
 }
 
+/** Chromium treats a quick stroke as a fling, and discards the next tap in order to stop it. */
+function preventCanvasFling(event: TouchEvent): void {
+  if (event.target instanceof Element && event.target.closest('[style*="touch-action: none"]')) {
+    event.preventDefault();
+  }
+}
+
 /** `?reset=empty` starts as a fresh install, and `?reset=sample` as a sample learner. */
 export async function createPreviewApp(): Promise<ReactNode> {
   const resetMode = new URLSearchParams(window.location.search).get('reset');
@@ -22,5 +29,6 @@ export async function createPreviewApp(): Promise<ReactNode> {
   }
   applySystemBars();
   subscribeToPreviewOptions(applySystemBars);
+  document.addEventListener('touchmove', preventCanvasFling, { passive: false });
   return <App services={services} />;
 }

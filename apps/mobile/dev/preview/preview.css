@@ -14,6 +14,11 @@ body,
   scrollbar-width: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* react-native-safe-area-context reads the insets from the padding of this probe element. */
 body.has-system-bars > div[style*='safe-area-inset'] {
   padding: 24px 0 16px !important;

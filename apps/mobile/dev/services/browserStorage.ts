@@ -1,4 +1,5 @@
 import { clear, del, entries, set } from 'idb-keyval';
+import debounce from 'lodash/debounce';
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { KeyValueStore, Services, SqlConnection, SqlDriver } from '../../src/services/types';
@@ -12,7 +13,6 @@ const SETTINGS_PREFIX = 'akson.';
 const keyValueStore: KeyValueStore = {
   getString: key => localStorage.getItem(SETTINGS_PREFIX + key) ?? undefined,
   setString: (key, value) => localStorage.setItem(SETTINGS_PREFIX + key, value),
-  removeKey: key => localStorage.removeItem(SETTINGS_PREFIX + key),
 };
 
 export async function clearBrowserStorage(): Promise<void> {
@@ -44,9 +44,10 @@ export async function createBrowserStorage(): Promise<
 > {
   const sqlJs = await initSqlJs({ locateFile: () => sqlWasmUrl });
   const files = new Map(await entries<string, Uint8Array>());
-  const sqlDriver = createSqlJsDriver(new sqlJs.Database(files.get(DATABASE_KEY)), async () =>
+  const persistDatabase = debounce(async (): Promise<void> =>
     set(DATABASE_KEY, await sqlDriver.exportDatabase()),
   );
+  const sqlDriver = createSqlJsDriver(new sqlJs.Database(files.get(DATABASE_KEY)), persistDatabase);
   files.delete(DATABASE_KEY);
   const fileSystem = createMemoryFileSystem(files, path =>
     files.has(path) ? set(path, files.get(path)) : del(path),

@@ -47,6 +47,7 @@ export async function createPreviewServices(): Promise<Services> {
     speech: browserSpeech,
     microphonePermission,
     networkStatus,
+    systemAppearance: { setTheme: noop },
     haptics: { playEffect: noop },
     splashScreen: { hideSplash: async () => {} },
     catalogue: {

@@ -34,7 +34,7 @@ export function Chip({
     >
       <View
         className={clsx(
-          'min-h-9 flex-row items-center justify-center gap-1 rounded-full px-3.5',
+          'min-h-9 flex-row items-center justify-center gap-1 rounded-full px-3',
           isSelected ? 'bg-inverse' : 'bg-muted',
         )}
       >

@@ -24,8 +24,10 @@ export function FormField<Fields extends FieldValues>({
       </Typography>
       <InputBox
         ref={field.ref}
+        submitBehavior="blurAndSubmit"
+        enterKeyHint="done"
         value={field.value}
-        onChangeText={field.onChange}
+        onChangeText={text => field.onChange(text.replaceAll('\n', ' '))}
         isInvalid={fieldState.invalid}
         {...inputProps}
       />

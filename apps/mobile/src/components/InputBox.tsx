@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
-import { useActiveScheme, usePalette } from '../theme/ThemeProvider';
+import { usePalette } from '../theme/ThemeProvider';
 import {
   FONT_FAMILIES,
   MAXIMUM_FONT_SCALE,
@@ -42,14 +42,14 @@ export function InputBox({
   ...inputProps
 }: InputBoxProps): ReactNode {
   const palette = usePalette();
-  const scheme = useActiveScheme();
+
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderClass = isFocused ? 'border-brand' : 'border-muted';
+  const validBorderClassName = isFocused ? 'border-brand' : 'border-muted';
   return (
     <View
       className={clsx(
         'flex-row items-center gap-2 rounded-control border-2 bg-muted pl-3',
-        isInvalid ? 'border-danger' : validBorderClass,
+        isInvalid ? 'border-danger' : validBorderClassName,
       )}
     >
       {leading}
@@ -57,7 +57,7 @@ export function InputBox({
         aria-label={label}
         placeholderTextColor={palette.tertiary}
         cursorColor={palette.brand}
-        keyboardAppearance={scheme}
+
         maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
         onFocus={event => {
           setIsFocused(true);

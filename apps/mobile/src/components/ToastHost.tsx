@@ -30,12 +30,12 @@ export function ToastHost({ children }: PropsWithChildren): ReactNode {
       {children}
       {toast && (
         <View
-          className="pointer-events-none absolute inset-x-0 items-center px-gutter pt-1.5"
+          className="pointer-events-none absolute inset-x-0 px-3 pt-0.5"
           style={{ top: insets.top }}
         >
           <FadeIn offsetY={-12}>
             <View
-              className="max-w-content rounded-control bg-inverse px-4 py-3"
+              className="min-h-button w-full max-w-content justify-center self-center rounded-control bg-inverse px-4 py-2"
               style={FLOATING_SHADOW}
             >
               <Typography variant="control" color="on-inverse">

@@ -12,8 +12,8 @@ export function createQueryClient(): QueryClient {
       // The data is local: it needs no network, and changes only through a mutation. A failed read
       // goes to the screen's error boundary.
       queries: { networkMode: 'always', staleTime: Infinity, retry: false, throwOnError: true },
-      // A mutation's variables can hold a whole collection file, so they are released at once.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A mutation's variables can hold a whole collection file, so they are released promptly.
+      mutations: { networkMode: 'always', gcTime: 1000 },
     },
   });
 }

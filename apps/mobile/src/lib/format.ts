@@ -17,6 +17,6 @@ export function formatPercent(fraction: number): string {
 
 export function formatFileSize(sizeBytes: number): string {
   return sizeBytes < MEGABYTE
-    ? `${Math.ceil(sizeBytes / KILOBYTE)} KB`
-    : `${(sizeBytes / MEGABYTE).toFixed(1)} MB`;
+    ? `${Math.ceil(sizeBytes / KILOBYTE)}\u00A0KB`
+    : `${(sizeBytes / MEGABYTE).toFixed(1)}\u00A0MB`;
 }

@@ -34,10 +34,10 @@ export function renderTabBar({ state, navigation, insets }: BottomTabBarProps): 
               label={name}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
-              className="min-w-16 grow items-center gap-1 pb-1.5 pt-2.5"
+              className="flex-1 items-center gap-1 pb-1.5 pt-2.5"
             >
               <Icon icon={ICONS[name]} size={24} color={color} />
-              <Typography variant="badge" color={color}>
+              <Typography variant="badge" color={color} numberOfLines={1} adjustsFontSizeToFit>
                 {name}
               </Typography>
             </PressableSurface>

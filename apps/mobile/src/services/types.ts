@@ -23,7 +23,6 @@ export interface SqlDriver {
 export interface KeyValueStore {
   getString(key: string): string | undefined;
   setString(key: string, value: string): void;
-  removeKey(key: string): void;
 }
 
 export interface ByteRange {
@@ -116,6 +115,11 @@ export interface SplashScreen {
   hideSplash(): Promise<void>;
 }
 
+export interface SystemAppearance {
+  /** Applies the theme to what the system draws, such as the keyboard and the share sheet. */
+  setTheme(theme: 'system' | 'light' | 'dark'): void;
+}
+
 export interface CatalogueConfig {
   /** The directory URL that holds catalogue.json, without a trailing slash. */
   baseUrl: string;
@@ -138,6 +142,7 @@ export interface Services {
   speech: Speech;
   haptics: Haptics;
   splashScreen: SplashScreen;
+  systemAppearance: SystemAppearance;
   catalogue: CatalogueConfig;
   getCurrentTime: () => Date;
   /** Returns a number in [0, 1). */

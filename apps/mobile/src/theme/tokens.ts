@@ -123,7 +123,8 @@ export const THAI_FONT_SIZES = {
   small: 20,
   medium: 26,
   large: 36,
-  word: 56,
+  word: 52,
+  shortWord: 68,
   compactGlyph: 100,
   glyph: 156,
 };

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 const PORT = 5174;
+const VITE_CONFIG = 'dev/vite.config.mts';
 
 function findChromium() {
   const executablePath = (process.env.PATH ?? '')
@@ -43,7 +44,10 @@ export default defineConfig({
     { name: 'screenshots', testMatch: 'captureScreenshots.ts', use: { deviceScaleFactor: 2 } },
   ],
   webServer: {
-    command: `npm run dev -- --port ${PORT}`,
+    // A development build keeps React's warnings, and loads faster than the development server.
+    command: `vite build --config ${VITE_CONFIG} --mode development && vite preview --config ${VITE_CONFIG} --port ${PORT}`,
+    env: { NODE_ENV: 'development' },
+    timeout: 300_000,
     cwd: '../..',
     url: `http://127.0.0.1:${PORT}`,
   },

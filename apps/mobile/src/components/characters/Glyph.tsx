@@ -6,7 +6,10 @@ import type { ColorToken } from '../../theme/tokens';
 import { ThaiText, type ThaiFont } from '../ThaiText';
 
 /** Font size as a share of the box, by the number of letters that stand side by side. */
-const SIZE_RATIOS = [0.52, 0.52, 0.43, 0.35, 0.29];
+const SIZE_RATIOS = [0.55, 0.55, 0.47, 0.39, 0.31];
+
+/** A letter's body sits this far below the centre of its line, in em. */
+const BODY_OFFSET = 0.1;
 
 interface GlyphProps {
   glyph: string;
@@ -23,9 +26,11 @@ export function Glyph({
   const letterCount = [...glyph].filter(codePoint => !isCombiningMark(codePoint)).length;
   const fontSize = Math.round(boxSize * SIZE_RATIOS[Math.min(letterCount, SIZE_RATIOS.length - 1)]);
   return (
-    <ThaiText size={fontSize} isFixedSize className="self-stretch text-center" {...textProps}>
-      {glyph}
-    </ThaiText>
+    <View className="self-stretch" style={{ top: -fontSize * BODY_OFFSET }}>
+      <ThaiText size={fontSize} isFixedSize className="text-center" {...textProps}>
+        {glyph}
+      </ThaiText>
+    </View>
   );
 }
 

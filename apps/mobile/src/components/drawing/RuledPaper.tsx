@@ -5,6 +5,7 @@ import { usePalette } from '../../theme/ThemeProvider';
 import { VIEW_SIZE } from './svgPaths';
 
 const PLACEHOLDER_DOT_COUNT = 14;
+const CROP_MARGIN = 0.08;
 
 function RuledLine({ y, isDashed = false }: { y: number; isDashed?: boolean }): ReactNode {
   const palette = usePalette();
@@ -22,15 +23,31 @@ function RuledLine({ y, isDashed = false }: { y: number; isDashed?: boolean }): 
   );
 }
 
+/** Returns the top and the height of the part of the unit square that the template uses. */
+function getOccupiedBand({ strokes, baselineY, bodyHeightY }: StrokeTemplate): [number, number] {
+  const yValues = [baselineY, bodyHeightY, ...strokes.flat().map(({ y }) => y)];
+  const top = Math.min(...yValues) - CROP_MARGIN;
+  return [top, Math.max(...yValues) + CROP_MARGIN - top];
+}
+
+interface RuledPaperProps extends PropsWithChildren {
+  template: StrokeTemplate;
+  /** Omits the empty space above and below a wide form, so that it is displayed larger. */
+  isCropped?: boolean;
+}
+
 /** Fills its parent with the template's ruled lines and ◌, and centres the unit square in it. */
-export function RuledPaper({
-  template,
-  children,
-}: PropsWithChildren<{ template: StrokeTemplate }>): ReactNode {
+export function RuledPaper({ template, isCropped = false, children }: RuledPaperProps): ReactNode {
+  const [top, height] = isCropped ? getOccupiedBand(template) : [0, 1];
   const palette = usePalette();
   const { baselineY, bodyHeightY, placeholder } = template;
   return (
-    <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_SIZE} ${VIEW_SIZE}`} aria-hidden>
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox={`0 ${top * VIEW_SIZE} ${VIEW_SIZE} ${height * VIEW_SIZE}`}
+      aria-hidden
+    >
       <RuledLine y={bodyHeightY} />
       <RuledLine y={(bodyHeightY + baselineY) / 2} isDashed />
       <RuledLine y={baselineY} />

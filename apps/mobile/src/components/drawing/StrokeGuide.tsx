@@ -12,8 +12,8 @@ import { StrokeAnimation } from './StrokeAnimation';
 import { StartNumbers } from './StrokeMarkers';
 import { getInkWidth } from './svgPaths';
 
-/** The card is smaller than the canvas, so its ink is wider in view box units. */
-const INK_WIDTH_RATIO = 1.25;
+/** The card is smaller than the canvas, so its ink and markers are larger in view box units. */
+const MAGNIFICATION = 1.35;
 
 interface StrokeGuideProps extends PropsWithChildren {
   glyph: string;
@@ -26,7 +26,7 @@ export function StrokeGuide({ glyph, className, children }: StrokeGuideProps): R
   const [playCount, setPlayCount] = useState(0);
   const isMotionReduced = useReducedMotion();
   const template = getStrokeTemplate(glyph);
-  const width = getInkWidth(template) * INK_WIDTH_RATIO;
+  const width = getInkWidth(template) * MAGNIFICATION;
   return (
     <View className={clsx('overflow-hidden rounded-card border border-line bg-surface', className)}>
       <View
@@ -35,10 +35,10 @@ export function StrokeGuide({ glyph, className, children }: StrokeGuideProps): R
         aria-label={`Stroke guide. ${getWritingHint(glyph)}`}
         className="absolute inset-x-0 inset-y-6"
       >
-        <RuledPaper template={template}>
+        <RuledPaper template={template} isCropped>
           <InkPath strokes={template.strokes} color="guide" width={width} />
           <StrokeAnimation key={playCount} template={template} color="primary" width={width} />
-          <StartNumbers template={template} />
+          <StartNumbers template={template} magnification={MAGNIFICATION} />
         </RuledPaper>
       </View>
       <View className="absolute left-3 top-2.5 flex-row gap-1.5">{children}</View>

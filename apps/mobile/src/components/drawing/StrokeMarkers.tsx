@@ -29,8 +29,8 @@ function listArrowTransforms(stroke: Stroke): string[] {
   });
 }
 
-function getMarkerScale(template: StrokeTemplate): string {
-  return `scale(${0.5 + getInkWidth(template) / 8})`;
+function getMarkerScale(template: StrokeTemplate, magnification = 1): string {
+  return `scale(${magnification * (0.5 + getInkWidth(template) / 8)})`;
 }
 
 export function DirectionArrows({ template }: { template: StrokeTemplate }): ReactNode {
@@ -49,10 +49,24 @@ export function DirectionArrows({ template }: { template: StrokeTemplate }): Rea
     ));
 }
 
-export function StartNumbers({ template }: { template: StrokeTemplate }): ReactNode {
+interface StartNumbersProps {
+  template: StrokeTemplate;
+  /** The number of strokes already drawn, which need no marker. */
+  drawnCount?: number;
+  magnification?: number;
+}
+
+export function StartNumbers({
+  template,
+  drawnCount = 0,
+  magnification,
+}: StartNumbersProps): ReactNode {
   const palette = usePalette();
-  return template.strokes.map((stroke, index) => (
-    <G key={index} transform={`translate(${formatPoint(stroke[0])}) ${getMarkerScale(template)}`}>
+  return template.strokes.slice(drawnCount).map((stroke, index) => (
+    <G
+      key={index}
+      transform={`translate(${formatPoint(stroke[0])}) ${getMarkerScale(template, magnification)}`}
+    >
       <Circle r={3.5} fill={palette.brand} stroke={palette.surface} strokeWidth={0.6} />
       <Text
         y={1.45}
@@ -61,7 +75,7 @@ export function StartNumbers({ template }: { template: StrokeTemplate }): ReactN
         fontFamily={FONT_FAMILIES.heavy}
         fill={palette['on-brand']}
       >
-        {index + 1}
+        {drawnCount + index + 1}
       </Text>
     </G>
   ));

@@ -1,3 +1,4 @@
+import { isCombiningMark } from '@akson/thai';
 import clamp from 'lodash/clamp';
 import type { Point, Stroke, StrokeTemplate } from '../../data/strokes/types';
 
@@ -32,6 +33,7 @@ export function toSvgPath(strokes: Stroke[]): string {
 }
 
 /** In view box units. A compound vowel has small heads, which thick ink would fill. */
-export function getInkWidth({ baselineY, bodyHeightY }: StrokeTemplate): number {
-  return clamp((baselineY - bodyHeightY) * 6, 2, 4);
+export function getInkWidth({ baselineY, bodyHeightY, parts }: StrokeTemplate): number {
+  const isEnlargedMark = parts.length === 1 && isCombiningMark(parts[0].codePoint);
+  return isEnlargedMark ? 3.5 : clamp((baselineY - bodyHeightY) * 6, 2, 4);
 }

@@ -28,7 +28,7 @@ export function CollectionNameForm({
         name="name"
         label="Collection name"
         autoFocus
-        enterKeyHint="done"
+
         onSubmitEditing={() => submitForm()}
       />
       <Button title={submitTitle} onPress={submitForm} />

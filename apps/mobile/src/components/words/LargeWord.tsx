@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { ThaiText } from '../ThaiText';
 
-const SHORT_WORD_LENGTH = 9;
-const MEDIUM_WORD_LENGTH = 24;
+const SIZE_TIERS = [
+  { maximumLength: 5, size: 'shortWord' },
+  { maximumLength: 9, size: 'word' },
+  { maximumLength: 24, size: 'large' },
+] as const;
 
 /** A word as large as its length allows. */
 export function LargeWord({ thai, className }: { thai: string; className?: string }): ReactNode {
-  const longWordSize = thai.length <= MEDIUM_WORD_LENGTH ? 'large' : 'medium';
+  const size =
+    SIZE_TIERS.find(({ maximumLength }) => thai.length <= maximumLength)?.size ?? 'medium';
   return (
-    <ThaiText
-      size={thai.length <= SHORT_WORD_LENGTH ? 'word' : longWordSize}
-      isFixedSize
-      className={className}
-    >
+    <ThaiText size={size} isFixedSize className={className}>
       {thai}
     </ThaiText>
   );

@@ -13,7 +13,7 @@ import { Typography } from '../Typography';
 export function WordSummary({ word }: { word: Word }): ReactNode {
   const showRomanization = useSetting('showRomanization');
   return (
-    <View className="flex-1 pb-2.5 pt-0.5">
+    <View className="flex-1 pb-2.5 pt-1.5">
       <View className="flex-row flex-wrap items-baseline gap-x-2.5">
         <ThaiText numberOfLines={2} className="shrink">
           {word.thai}

@@ -11,7 +11,7 @@ export interface GradedGlyph {
   grade: DrawingGrade;
 }
 
-const MAXIMUM_LISTED_GLYPHS = 3;
+const MAXIMUM_LISTED_GLYPHS = 2;
 
 const TIP_MESSAGES: Record<DrawingTip, string> = {
   reversedDirection: 'Tip: write it in the other direction, from the numbered dot.',
@@ -50,7 +50,9 @@ export function describeGrade({ glyph, grade: { fault, tips } }: GradedGlyph): s
   if (fault) {
     return describeFault(glyph, fault);
   }
-  return tips.length > 0 ? TIP_MESSAGES[tips[0]] : null;
+  // A reversed stroke also starts in the wrong position, but its direction is the cause.
+  const tip = tips.includes('reversedDirection') ? 'reversedDirection' : tips.at(0);
+  return tip ? TIP_MESSAGES[tip] : null;
 }
 
 /** The glyph to review first: the first miss, else the first with a tip, else the last. */

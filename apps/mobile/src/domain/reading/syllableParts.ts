@@ -47,10 +47,13 @@ function listInitialSounds({ role, sound }: Syllable['initial']): string[] {
   return role === 'leadingHo' || role === 'leadingO' ? ['', sound] : [sound, ''];
 }
 
-function listInitialParts({ initial }: Syllable): SyllablePart[] {
+function listInitialParts({ initial, classCarriedFrom }: Syllable): SyllablePart[] {
+  const roles = classCarriedFrom
+    ? [`Takes the class of ${classCarriedFrom}`]
+    : INITIAL_ROLES[initial.role];
   const sounds = listInitialSounds(initial);
   return [...initial.letters].map((letter, index) => ({
-    ...createPart(letter, sounds[index], INITIAL_ROLES[initial.role][index]),
+    ...createPart(letter, sounds[index], roles[index]),
     decides: index === 0 ? 'class' : undefined,
   }));
 }

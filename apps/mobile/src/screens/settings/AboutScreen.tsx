@@ -14,7 +14,11 @@ type License = (typeof licenses)[number];
 
 /** Licence files are wrapped for 80 columns. Only their paragraph breaks suit a phone. */
 function unwrapLines(text: string): string {
-  return text.replace(/([^\n-])\n(?=[^\n-])/g, '$1 ');
+  return text
+    .replace(/^-+$/gm, '')
+    .split(/\n\s*\n/)
+    .map(paragraph => paragraph.replace(/\s+/g, ' '))
+    .join('\n\n');
 }
 
 export function AboutScreen(): ReactNode {

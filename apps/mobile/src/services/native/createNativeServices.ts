@@ -14,6 +14,7 @@ import { shareSheet } from './shareSheet';
 import { createSpeech } from './speech';
 import { splashScreen } from './splashScreen';
 import { createSqlDriver } from './sqlDriver';
+import { systemAppearance } from './systemAppearance';
 
 export function createNativeServices(): Services {
   const audioSession: AudioSession = { isRecording: false };
@@ -31,6 +32,7 @@ export function createNativeServices(): Services {
     speech: createSpeech(audioSession),
     haptics,
     splashScreen,
+    systemAppearance,
     catalogue: readCatalogueConfig(),
     getCurrentTime: () => new Date(),
     getRandomNumber: Math.random,

@@ -6,6 +6,5 @@ export function createKeyValueStore(): KeyValueStore {
   return {
     getString: key => storage.getString(key),
     setString: (key, value) => storage.set(key, value),
-    removeKey: key => storage.remove(key),
   };
 }

@@ -12,7 +12,7 @@ import { useCompletedLessonIds, useDueCount } from '../../../hooks/useProgress';
 import { formatNumber } from '../../../lib/format';
 import { useStackNavigation } from '../../../navigation/routes';
 
-const PREVIEW_GLYPH_COUNT = 3;
+const PREVIEW_GLYPH_COUNT = 4;
 
 export function CourseRow(): ReactNode {
   const navigation = useStackNavigation();

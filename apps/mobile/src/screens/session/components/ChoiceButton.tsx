@@ -12,6 +12,8 @@ import { Typography } from '../../../components/Typography';
 import type { Choice } from '../../../domain/practice/steps';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 
+const LONG_LABEL_LENGTH = 24;
+
 const APPEARANCES = {
   unanswered: { className: 'border-muted bg-muted', color: 'primary', icon: null },
   correct: { className: 'border-brand bg-brand-subtle', color: 'brand', icon: Check },
@@ -45,6 +47,8 @@ export function ChoiceButton({ choice, selectedChoice, onPress }: ChoiceButtonPr
   const { label, caption, tone, item } = choice;
   const { className, color, icon } = APPEARANCES[getState(choice, selectedChoice)];
   const isThai = isThaiLabel(label);
+  const isLong = label.length > LONG_LABEL_LENGTH;
+  const wordSize = isLong ? 'small' : 'medium';
   return (
     <PressableSurface
       label={caption === undefined ? label : `${label}, ${caption}`}
@@ -52,7 +56,8 @@ export function ChoiceButton({ choice, selectedChoice, onPress }: ChoiceButtonPr
       disabled={selectedChoice !== null}
       onPress={onPress}
       className={clsx(
-        'grow items-center justify-center gap-0.5 rounded-card border-2 px-1',
+        'grow items-center justify-center gap-0.5 rounded-card border-2',
+        isLong ? 'p-2' : 'px-0.5',
         isShortScreen ? 'min-h-16' : 'min-h-20',
         className,
       )}
@@ -60,7 +65,7 @@ export function ChoiceButton({ choice, selectedChoice, onPress }: ChoiceButtonPr
       {tone && <ToneContour tone={tone} width={34} color={color} />}
       {isThai ? (
         <ThaiText
-          size={item?.itemType === 'word' ? 'medium' : 'large'}
+          size={item?.itemType === 'word' ? wordSize : 'large'}
           color={color}
           isFixedSize
           className="self-stretch text-center"
@@ -68,7 +73,11 @@ export function ChoiceButton({ choice, selectedChoice, onPress }: ChoiceButtonPr
           {label}
         </ThaiText>
       ) : (
-        <Typography variant={tone ? 'label' : 'heading'} color={color} className="text-center">
+        <Typography
+          variant={tone || isLong ? 'control' : 'heading'}
+          color={color}
+          className="text-center"
+        >
           {label}
         </Typography>
       )}
@@ -82,8 +91,13 @@ export function ChoiceButton({ choice, selectedChoice, onPress }: ChoiceButtonPr
         </Typography>
       )}
       {icon && (
-        <View className="absolute right-1.5 top-1.5">
-          <Icon icon={icon} size={14} color={color} />
+        <View
+          className={clsx(
+            'absolute -right-1.5 -top-1.5 rounded-full p-0.5',
+            choice.isCorrect ? 'bg-brand' : 'bg-danger',
+          )}
+        >
+          <Icon icon={icon} size={14} color="background" />
         </View>
       )}
     </PressableSurface>

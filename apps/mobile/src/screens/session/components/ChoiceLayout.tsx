@@ -8,17 +8,16 @@ import type { Choice } from '../../../domain/practice/steps';
 import { ChoiceButton, isThaiLabel } from './ChoiceButton';
 import { useFeedbackHeight } from './FeedbackPanel';
 
-/** The longest labels that fit half of the screen's width. */
-const HALF_WIDTH_LENGTHS = { thai: 11, latin: 32 };
+/** About how many characters fit a row of buttons. Latin labels may wrap once. */
+const ROW_CAPACITIES = { thai: 22, latin: 60 };
 
 function getColumnCount(choices: Choice[]): number {
+  const columnCount = choices.length % 2 === 0 ? 2 : choices.length;
   const hasLongLabel = choices.some(
-    ({ label }) => label.length > HALF_WIDTH_LENGTHS[isThaiLabel(label) ? 'thai' : 'latin'],
+    ({ label }) =>
+      label.length * columnCount > ROW_CAPACITIES[isThaiLabel(label) ? 'thai' : 'latin'],
   );
-  if (hasLongLabel) {
-    return 1;
-  }
-  return choices.length % 2 === 0 ? 2 : choices.length;
+  return hasLongLabel ? 1 : columnCount;
 }
 
 interface ChoiceLayoutProps extends PropsWithChildren {
@@ -43,27 +42,26 @@ export function ChoiceLayout({
   }
 
   return (
-    <View className="flex-1" style={{ paddingBottom: feedbackHeight }}>
-      <ScreenBody className="pt-2">
-        <Typography variant="label" color="tertiary" role="heading" className="text-center">
-          {instruction}
-        </Typography>
-        <View role="group" aria-label="Question" className="grow justify-center py-1">
-          {children}
-        </View>
-        <View role="group" aria-label="Choices" className="-mb-3">
-          <Grid columnCount={getColumnCount(choices)} gapClassName="gap-2">
-            {choices.map(choice => (
-              <ChoiceButton
-                key={choice.label}
-                choice={choice}
-                selectedChoice={selectedChoice}
-                onPress={() => selectChoice(choice)}
-              />
-            ))}
-          </Grid>
-        </View>
-      </ScreenBody>
-    </View>
+    <ScreenBody className="pt-2">
+      <Typography variant="label" color="tertiary" role="heading" className="text-center">
+        {instruction}
+      </Typography>
+      <View role="group" aria-label="Question" className="grow justify-center py-1">
+        {children}
+      </View>
+      <View role="group" aria-label="Choices" className="-mb-3">
+        <Grid columnCount={getColumnCount(choices)} gapClassName="gap-2">
+          {choices.map(choice => (
+            <ChoiceButton
+              key={choice.label}
+              choice={choice}
+              selectedChoice={selectedChoice}
+              onPress={() => selectChoice(choice)}
+            />
+          ))}
+        </Grid>
+      </View>
+      <View style={{ height: feedbackHeight }} />
+    </ScreenBody>
   );
 }

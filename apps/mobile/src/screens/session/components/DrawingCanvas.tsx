@@ -15,7 +15,13 @@ import { useInkGesture } from './useInkGesture';
 
 const OUTLINE_WIDTH_RATIO = 2;
 
-function TraceOutline({ template }: { template: StrokeTemplate }): ReactNode {
+function TraceOutline({
+  template,
+  drawnCount,
+}: {
+  template: StrokeTemplate;
+  drawnCount: number;
+}): ReactNode {
   return (
     <>
       <InkPath
@@ -24,7 +30,7 @@ function TraceOutline({ template }: { template: StrokeTemplate }): ReactNode {
         width={getInkWidth(template) * OUTLINE_WIDTH_RATIO}
       />
       <DirectionArrows template={template} />
-      <StartNumbers template={template} />
+      <StartNumbers template={template} drawnCount={drawnCount} />
     </>
   );
 }
@@ -39,10 +45,13 @@ interface GradedInkProps {
 function GradedInk({
   template,
   strokes,
-  grade: { isCorrect, tips, overlay },
+  grade: { isCorrect, fault, tips, overlay },
 }: GradedInkProps): ReactNode {
   const inkWidth = getInkWidth(template);
   const needsGuide = !isCorrect || tips.length > 0;
+  // Marking stray and missing parts together is hard to read.
+  const marksMissingParts =
+    fault?.kind === 'unfinished' || (!isCorrect && overlay.strayStrokes.length === 0);
   const model = { ...template, strokes: overlay.modelStrokes };
   return (
     <>
@@ -52,7 +61,7 @@ function GradedInk({
         <InkPath strokes={overlay.strayStrokes} color="danger" width={inkWidth * 1.05} />
       )}
       {needsGuide && <StrokeAnimation template={model} color="progress" width={inkWidth / 3} />}
-      {!isCorrect && (
+      {marksMissingParts && (
         <InkPath
           strokes={overlay.missingStrokes}
           color="danger"
@@ -108,7 +117,7 @@ export function DrawingCanvas({
             <GradedInk template={template} strokes={strokes} grade={grade} />
           ) : (
             <>
-              {mode === 'trace' && <TraceOutline template={template} />}
+              {mode === 'trace' && <TraceOutline template={template} drawnCount={strokes.length} />}
               <InkPath strokes={strokes} color="primary" width={inkWidth} />
               <AnimatedPath
                 {...ROUND_PEN}

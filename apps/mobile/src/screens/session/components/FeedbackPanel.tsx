@@ -11,6 +11,7 @@ import { Typography } from '../../../components/Typography';
 import { useServices } from '../../../services/ServicesContext';
 
 const PANEL_HEIGHT = 196;
+const SHORT_TITLE_LENGTH = 12;
 const PANEL_POSITION: ViewStyle = { position: 'absolute', left: 0, right: 0, bottom: 0 };
 
 /** The height that a question leaves free, so that the panel neither covers nor moves its content. */
@@ -59,7 +60,12 @@ export function FeedbackPanel({
       >
         <View className="min-h-target flex-row items-center gap-2">
           <Icon icon={isCorrect ? CircleCheck : CircleX} size={24} color={color} />
-          <Typography variant="title" color={color} role="heading" className="flex-1">
+          <Typography
+            variant={title.length > SHORT_TITLE_LENGTH ? 'heading' : 'title'}
+            color={color}
+            role="heading"
+            className="flex-1"
+          >
             {title}
           </Typography>
           {link}

@@ -109,7 +109,7 @@ export function GlyphStrip({
           ),
         )}
       </ScrollView>
-      <Typography variant="caption" color="tertiary">
+      <Typography variant="caption" color="tertiary" className="shrink-0">
         {glyphIndex + 1} of {glyphs.length}
       </Typography>
     </View>

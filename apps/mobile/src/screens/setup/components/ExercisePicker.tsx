@@ -6,6 +6,7 @@ import { PressableSurface } from '../../../components/PressableSurface';
 import { Typography } from '../../../components/Typography';
 import { EXERCISE_LABELS } from '../../../domain/practice/labels';
 import type { ExerciseType } from '../../../domain/progress/types';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { EXERCISE_PREVIEWS } from './exercisePreviews';
 
 const MAIN_EXERCISES = ['recognise', 'reverse', 'trace', 'free'] as const;
@@ -16,8 +17,8 @@ const CAPTIONS: Record<ExerciseType, string> = {
   reverse: 'See the name, pick it',
   trace: 'Draw over the outline',
   free: 'Write it from memory',
-  class: 'Low, mid, high',
-  tone: 'Use the rules',
+  class: 'Sort letters',
+  tone: 'Apply rules',
   fonts: 'Read signs',
 };
 
@@ -56,14 +57,17 @@ function ExerciseCard({ exerciseType, value, onChange, children }: ExerciseCardP
 }
 
 export function ExercisePicker(props: ExercisePickerProps): ReactNode {
+  const isShortScreen = useIsShortScreen();
   return (
     <View role="radiogroup" aria-label="Exercise" className="gap-2">
       <Grid columnCount={2} gapClassName="gap-2">
         {MAIN_EXERCISES.map(exerciseType => (
           <ExerciseCard key={exerciseType} exerciseType={exerciseType} {...props}>
-            <View aria-hidden className="h-11 flex-row items-center gap-2">
-              {EXERCISE_PREVIEWS[exerciseType]}
-            </View>
+            {!isShortScreen && (
+              <View aria-hidden className="h-11 flex-row items-center gap-2">
+                {EXERCISE_PREVIEWS[exerciseType]}
+              </View>
+            )}
           </ExerciseCard>
         ))}
       </Grid>

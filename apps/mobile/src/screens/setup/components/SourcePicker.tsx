@@ -60,7 +60,7 @@ function CharacterSourcePicker({
         <Chip
           key={kind}
           role="checkbox"
-          title={KIND_LABELS[kind]}
+          title={kind === 'tone' ? 'Tones' : KIND_LABELS[kind]}
           isSelected={source.characterKinds.includes(kind)}
           onPress={() =>
             onChange({ ...source, characterKinds: xor(source.characterKinds, [kind]) })

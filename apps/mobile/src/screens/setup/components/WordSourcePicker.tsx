@@ -1,6 +1,7 @@
 import range from 'lodash/range';
 import { useState, type ReactNode } from 'react';
-import { Chip, ChipGroup } from '../../../components/Chip';
+import { Chip } from '../../../components/Chip';
+import { Grid } from '../../../components/Grid';
 import { LinkRow } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
@@ -43,7 +44,7 @@ export function WordSourcePicker({ source, onChange }: WordSourcePickerProps): R
             </Section>
           )}
           <Section title="Common words, most useful first">
-            <ChipGroup>
+            <Grid columnCount={2} gapClassName="gap-x-2">
               {range(COMMON_WORD_COUNT / BAND_SIZE).map(bandIndex => (
                 <Chip
                   key={bandIndex}
@@ -53,7 +54,7 @@ export function WordSourcePicker({ source, onChange }: WordSourcePickerProps): R
                   onPress={() => selectSource({ kind: 'commonWords', bandIndex })}
                 />
               ))}
-            </ChipGroup>
+            </Grid>
           </Section>
         </Sheet>
       )}

@@ -18,6 +18,7 @@ export function RomanizationField({ control }: { control: Control<WordFields> })
         control={control}
         name="romanization"
         label="Romanisation (optional)"
+        multiline
         autoCapitalize="none"
         autoCorrect={false}
       />

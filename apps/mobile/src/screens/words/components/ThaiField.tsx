@@ -27,6 +27,7 @@ export function ThaiField({ control }: { control: Control<WordFields> }): ReactN
         name="thai"
         label="Thai text"
         isThai
+        multiline
         autoCapitalize="none"
         autoCorrect={false}
         onFocus={() => setIsKeypadOpen(false)}

@@ -41,7 +41,13 @@ export function WordForm({ word, initialCollectionIds }: WordFormProps): ReactNo
     <>
       <ScreenBody className="gap-5 pt-2">
         <ThaiField control={form.control} />
-        <FormField control={form.control} name="meaning" label="Meaning" autoCapitalize="none" />
+        <FormField
+          control={form.control}
+          name="meaning"
+          label="Meaning"
+          multiline
+          autoCapitalize="none"
+        />
         <RomanizationField control={form.control} />
         <Section title="Audio (optional)">
           <RecordingField

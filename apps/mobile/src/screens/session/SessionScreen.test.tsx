@@ -1,0 +1,151 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { includeOnly } from '../../../test/fixtures/appFixtures';
+import {
+  answerChoice,
+  flushUpdates,
+  getChoice,
+  leaveSession,
+  practiseCharacter,
+  pressControl,
+  readPromptLines,
+  startExercise,
+} from '../../../test/interactions';
+import { renderApp, type TestApp } from '../../../test/renderApp';
+
+async function queryRows({ services }: TestApp, sql: string) {
+  return (await services.sqlDriver.openConnection()).execute(sql);
+}
+
+async function finishWithFirstMissed() {
+  await practiseCharacter('ก', 'Recognise');
+  for (let questionIndex = 0; questionIndex < 10; questionIndex++) {
+    await answerChoice(questionIndex > 0);
+    await pressControl('Next');
+  }
+}
+
+test('a wrong answer shows the right one', async () => {
+  await renderApp();
+  await practiseCharacter('ก', 'Recognise');
+
+  await answerChoice(false);
+
+  expect(screen.getByRole('heading', { name: 'Not quite' })).toBeOnTheScreen();
+  expect(screen.getByText('ก gɔɔ gài')).toBeOnTheScreen();
+});
+
+test('two taps in one frame record only the first answer', async () => {
+  const app = await renderApp();
+  await practiseCharacter('ก', 'Recognise');
+  const choices = [getChoice(true), getChoice(false)];
+
+  act(() => choices.forEach(choice => fireEvent.press(choice)));
+  await flushUpdates();
+
+  expect(await queryRows(app, 'SELECT is_correct FROM attempts')).toEqual([{ is_correct: 1 }]);
+});
+
+test('a recognise question plays no sound until it is answered', async () => {
+  const { services } = await renderApp();
+  await pressControl('Start practice');
+  await startExercise('Recognise');
+  expect(services.audioPlayer.playClip).not.toHaveBeenCalled();
+
+  await answerChoice(true);
+
+  expect(services.audioPlayer.playClip).toHaveBeenCalledTimes(1);
+});
+
+describe('a failed save', () => {
+  async function answerWithFailingWrite() {
+    const app = await renderApp();
+    await practiseCharacter('ก', 'Recognise');
+    const connection = await app.services.sqlDriver.openConnection();
+    jest.spyOn(connection, 'runTransaction').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await answerChoice(true);
+    return app;
+  }
+
+  test('is reported', async () => {
+    await answerWithFailingWrite();
+
+    expect(screen.getByText(/^Couldn’t save that/)).toBeOnTheScreen();
+  });
+
+  test('is retried by Next', async () => {
+    const { repository } = await answerWithFailingWrite();
+
+    await pressControl('Next');
+
+    expect(await repository.progress.getCharacterMastery()).toEqual({ ko_kai: 0.3 });
+  });
+});
+
+describe('leaving', () => {
+  test('can be cancelled', async () => {
+    await renderApp();
+    await practiseCharacter('ก', 'Recognise');
+
+    await pressControl('Leave session');
+    await pressControl('Keep practising');
+
+    expect(readPromptLines()).toEqual(['ก']);
+  });
+
+  test('abandons the session and keeps its answers', async () => {
+    const app = await renderApp();
+    await practiseCharacter('ก', 'Recognise');
+    await answerChoice(true);
+
+    await leaveSession();
+
+    expect(await queryRows(app, 'SELECT state, item_id FROM sessions, attempts')).toEqual([
+      { state: 'abandoned', item_id: 'ko_kai' },
+    ]);
+  });
+});
+
+describe('the summary', () => {
+  test('shows the score and what a miss was taken for', async () => {
+    await renderApp({ arrange: app => includeOnly(app, [...'กขคง']) });
+
+    await finishWithFirstMissed();
+
+    expect(screen.getByLabelText('Score: 9 of 10')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^gɔɔ gài, You chose [ขคง]$/ })).toBeOnTheScreen();
+  });
+
+  test('repeats a single miss once', async () => {
+    await renderApp();
+    await finishWithFirstMissed();
+
+    await pressControl('Repeat missed');
+
+    expect(screen.getByText('1 / 1')).toBeOnTheScreen();
+    expect(readPromptLines()).toEqual(['ก']);
+  });
+});
+
+test.each([
+  ['Class', 'High class'],
+  ['Fonts', 'ข'],
+])('a correct %s answer raises the mastery', async (exerciseLabel, choiceLabel) => {
+  const { repository } = await renderApp();
+  await practiseCharacter('ข', exerciseLabel);
+
+  await pressControl(choiceLabel);
+
+  expect(await repository.progress.getCharacterMastery()).toEqual({ kho_khai: 0.3 });
+});
+
+test('Tone feedback gives the rule and opens the chart', async () => {
+  await renderApp();
+  await pressControl('Start practice');
+  await startExercise('Tone');
+
+  await pressControl('Mid');
+  expect(screen.getByText(/^(Low|Mid|High) class \+ .+ = \w+ tone$/)).toBeOnTheScreen();
+
+  await pressControl('Tone rules');
+  expect(screen.getByLabelText('High class + live ending: rising tone')).toBeOnTheScreen();
+});
