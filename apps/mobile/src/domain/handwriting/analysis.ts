@@ -2,7 +2,6 @@ import type { Stroke } from '../../data/strokes/types';
 import { type Component, getSeparateComponents, getWholeComponent } from './components';
 import { measureDistance } from './geometry';
 import { type Recognition, recognizeShape } from './recognition';
-import { getCanonicalGlyph } from './references';
 import { describeShape } from './shape';
 import { findShapeFault } from './shapeFault';
 import { assignStrokes } from './strokeAssignment';

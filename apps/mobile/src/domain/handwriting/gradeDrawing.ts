@@ -1,23 +1,19 @@
 import { getStrokeTemplate } from '../../data/strokes';
 import type { Stroke, StrokeTemplate } from '../../data/strokes/types';
 import { type Analysis, analyzeStrokes } from './analysis';
-import { cleanInk, removeTaps, smoothStrokes } from './cleanInk';
+import { cleanInk, removeTaps } from './cleanInk';
 import { alignStrokes } from './elasticMatch';
 import { denormalizeStrokes } from './frame';
-import { centerStrokesOn, measureTotalLength } from './geometry';
+import { centerStrokesOn } from './geometry';
 import { findDotFault, findInkFault } from './inkFault';
 import { computeOverlapScore } from './overlapScore';
 import { buildAlignedOverlay, buildOverlay } from './overlay';
-import { getAllReferences } from './references';
+import { getAllReferences, PHINTHU } from './references';
 import { findTips } from './tips';
+import { findTraceFault } from './traceFault';
 import type { Drawing, DrawingFault, DrawingGrade, Strictness } from './types';
 
 const PASSING_SCORES: Record<Strictness, number> = { lenient: 0.55, normal: 0.7 };
-/** U+0E3A is a dot, which has no shape to recognize. */
-const PHINTHU = 'ฺ';
-// A trace is unfinished when it is this much shorter than the template and leaves this much uncovered.
-const UNFINISHED_LENGTH_RATIO = 0.82;
-const UNFINISHED_MISSING_RATIO = 0.08;
 
 type Verdict = Pick<DrawingGrade, 'score' | 'isCorrect' | 'fault'>;
 type Assessment = Omit<DrawingGrade, 'tips'>;
@@ -50,12 +46,7 @@ function assessTrace(
   analysis: Analysis,
 ): Assessment {
   const overlay = buildOverlay(strokes, template.strokes);
-  const templateLength = measureTotalLength(template.strokes);
-  const isUnfinished =
-    measureTotalLength(overlay.missingStrokes) > UNFINISHED_MISSING_RATIO * templateLength &&
-    measureTotalLength(smoothStrokes(strokes)) <
-      UNFINISHED_LENGTH_RATIO * measureTotalLength(smoothStrokes(template.strokes));
-  const fault = analysis.fault ?? (isUnfinished ? { kind: 'unfinished' } : null);
+  const fault = findTraceFault(strokes, overlay, analysis.fault);
   const verdict = decideVerdict(fault, strictness, () =>
     computeOverlapScore(strokes, template.strokes),
   );

@@ -3,6 +3,8 @@ import type { Point, Stroke } from '../../data/strokes/types';
 const GRID_SIZE = 64;
 const DILATION_RADIUS = 3;
 const STEPS_PER_CELL = 2;
+/** Bounds the step count of a segment that extends far outside the grid. */
+const MAXIMUM_SEGMENT_LENGTH = 2;
 
 export interface Raster {
   /** The row-major index of each cell that a stroke passes through. */
@@ -39,7 +41,8 @@ export function rasterizeStrokes(strokes: Stroke[]): Raster {
       const next = stroke[index + 1] ?? stroke[index];
       const deltaX = next.x - x;
       const deltaY = next.y - y;
-      const stepCount = Math.ceil(Math.hypot(deltaX, deltaY) * GRID_SIZE * STEPS_PER_CELL);
+      const length = Math.min(Math.hypot(deltaX, deltaY), MAXIMUM_SEGMENT_LENGTH);
+      const stepCount = Math.ceil(length * GRID_SIZE * STEPS_PER_CELL);
       for (let step = 1; step < stepCount; step++) {
         markCell(x + (deltaX * step) / stepCount, y + (deltaY * step) / stepCount);
       }

@@ -2,17 +2,22 @@ import { getStrokeTemplate } from '../../data/strokes';
 import type { Stroke } from '../../data/strokes/types';
 import type { Analysis, WrittenComponent } from './analysis';
 import { type Frame, reframeStrokes } from './frame';
-import { resampleStrokes } from './geometry';
+import { refineInkFrame } from './frameRefinement';
+import { measureTotalLength, resampleStrokes } from './geometry';
 import { isPointCovered, rasterizeStrokes } from './overlapScore';
-import type { DrawingOverlay } from './types';
+import type { DrawingFault, DrawingOverlay } from './types';
 
 /** The precision with which the ends of a marked section are located. */
 const MARK_STEP = 0.02;
+const MAXIMUM_MARK_POINT_COUNT = 1000;
+/** Ink farther than this from the expected glyph shares no section with it to align by. */
+const MAXIMUM_RELATED_DISTANCE = 0.55;
 
 /** Returns the sections of `strokes` that lie outside the dilation of `coveringStrokes`. */
 function findUncoveredSections(strokes: Stroke[], coveringStrokes: Stroke[]): Stroke[] {
   const raster = rasterizeStrokes(coveringStrokes);
-  return resampleStrokes(strokes, MARK_STEP).flatMap(stroke => {
+  const step = Math.max(MARK_STEP, measureTotalLength(strokes) / MAXIMUM_MARK_POINT_COUNT);
+  return resampleStrokes(strokes, step).flatMap(stroke => {
     const sections: Stroke[] = [];
     let startIndex = 0;
     for (let index = 0; index <= stroke.length; index++) {
@@ -36,31 +41,42 @@ export function buildOverlay(ink: Stroke[], modelStrokes: Stroke[]): DrawingOver
   };
 }
 
-/** Unfinished ink is aligned with the section of the template that it corresponds to. */
-function selectModel(
+/** `modelFrame` and `inkFrame` locate the same section in `modelStrokes` and in the ink. */
+interface Alignment {
+  modelStrokes: Stroke[];
+  modelFrame: Frame;
+  inkFrame: Frame;
+}
+
+function findAlignment(
   { component, recognition }: WrittenComponent,
-  isUnfinished: boolean,
-): { strokes: Stroke[]; frame: Frame } {
-  const reference = recognition.faulty?.reference;
-  return isUnfinished && reference?.kind === 'unfinished'
-    ? { strokes: getStrokeTemplate(reference.glyph).strokes, frame: reference.shape.frame }
-    : component;
+  fault: DrawingFault | null,
+): Alignment {
+  const { expected, faulty } = recognition;
+  // This also covers another glyph that is a section of the expected one, as เ◌า is of เ◌าะ.
+  if (fault && faulty?.reference.kind === 'unfinished' && faulty.distance < expected.distance) {
+    const { reference } = faulty;
+    const modelStrokes = getStrokeTemplate(reference.glyph).strokes;
+    return { modelStrokes, modelFrame: reference.shape.frame, inkFrame: recognition.ink.frame };
+  }
+  const isRelated = expected.distance < MAXIMUM_RELATED_DISTANCE;
+  const inkFrame = fault && isRelated ? refineInkFrame(recognition) : recognition.ink.frame;
+  return { modelStrokes: component.strokes, modelFrame: component.frame, inkFrame };
 }
 
 /** Moves the model under the ink. Accepted ink has no marks: its proportions are the writer's own. */
 export function buildAlignedOverlay({ writtenComponents, fault }: Analysis): DrawingOverlay {
   const overlay: DrawingOverlay = { modelStrokes: [], strayStrokes: [], missingStrokes: [] };
   for (const written of writtenComponents) {
-    const model = selectModel(written, fault?.kind === 'unfinished');
-    const inkFrame = written.recognition.ink.frame;
+    const { modelStrokes, modelFrame, inkFrame } = findAlignment(written, fault);
     const moveToInk = (strokes: Stroke[]): Stroke[] =>
-      reframeStrokes(strokes, model.frame, inkFrame);
-    overlay.modelStrokes.push(...moveToInk(model.strokes));
+      reframeStrokes(strokes, modelFrame, inkFrame);
+    overlay.modelStrokes.push(...moveToInk(modelStrokes));
     if (fault) {
       // Comparing at the size of the model keeps the tolerance proportional to the ink.
       const marks = buildOverlay(
-        reframeStrokes(written.strokes, inkFrame, model.frame),
-        model.strokes,
+        reframeStrokes(written.strokes, inkFrame, modelFrame),
+        modelStrokes,
       );
       overlay.strayStrokes.push(...moveToInk(marks.strayStrokes));
       overlay.missingStrokes.push(...moveToInk(marks.missingStrokes));

@@ -14,6 +14,8 @@ const RIVAL_CANDIDATE_COUNT = 3;
 const FAULTY_CANDIDATE_COUNT = 1;
 /** A reference whose histogram is this many times farther than another's is not worth matching. */
 const SHORTLIST_RATIO = 1.15;
+/** Wider, because the rival that a faulty variant has to beat may yet be penalized. */
+const FAULTY_SHORTLIST_RATIO = 1.35;
 
 interface Candidate {
   reference: Reference;
@@ -31,6 +33,8 @@ export interface Comparison extends Candidate {
 /** The nearest reference of each kind. One that is clearly farther than `expected` is omitted. */
 export interface Recognition {
   ink: Shape;
+  /** The shape of the displayed template, which `expected` need not be. */
+  template: Shape;
   expected: Comparison;
   rival: Comparison | undefined;
   faulty: Comparison | undefined;
@@ -78,9 +82,24 @@ function rankReferences(
 
 /** Compares `ink` with the canonical `glyph`, with its faulty variants and with other glyphs. */
 export function recognizeShape(ink: Shape, glyph: string): Recognition {
-  const [expected] = rankReferences(ink, getAcceptedReferences(glyph), EXPECTED_CANDIDATE_COUNT);
+  const references = getAcceptedReferences(glyph);
+  const [expected] = rankReferences(ink, references, EXPECTED_CANDIDATE_COUNT);
   const bound = SHORTLIST_RATIO * expected.histogramDistance;
   const [rival] = rankReferences(ink, getRivalReferences(glyph), RIVAL_CANDIDATE_COUNT, bound);
-  const [faulty] = rankReferences(ink, getFaultyReferences(glyph), FAULTY_CANDIDATE_COUNT, bound);
-  return { ink, expected, rival, faulty };
+  const faultyBound = Math.min(
+    bound,
+    FAULTY_SHORTLIST_RATIO * (rival?.histogramDistance ?? Infinity),
+  );
+  const [faulty] = rankReferences(
+    ink,
+    getFaultyReferences(glyph),
+    FAULTY_CANDIDATE_COUNT,
+    faultyBound,
+  );
+  return { ink, template: references[0].shape, expected, rival, faulty };
+}
+
+/** Returns the match of the ink to the displayed template. */
+export function matchTemplate({ ink, template, expected }: Recognition): ElasticMatch {
+  return expected.reference.shape === template ? expected.match : matchElastically(ink, template);
 }

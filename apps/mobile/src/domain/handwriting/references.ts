@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 import uniq from 'lodash/uniq';
@@ -11,10 +12,13 @@ import { compareHistograms } from './histogram';
 import { createScribbleForms } from './scribbleForms';
 import { describeShape, type Shape } from './shape';
 
+/** U+0E3A is a dot, which has no shape to recognize. */
+export const PHINTHU = 'ฺ';
+
 /** Glyphs that differ only by size or position, and therefore never compete. */
 const EQUIVALENT_GLYPHS = [
   ['า', 'ๅ'],
-  ['ํ', '๐', 'ฺ'],
+  ['ํ', '๐'],
   ['็', '๘'],
 ];
 
@@ -41,26 +45,30 @@ export function getCanonicalGlyph(glyph: string): string {
   return codePoints.length === 1 ? codePoints : glyph;
 }
 
-/** Returns the accepted shapes of a canonical glyph. The first is its stroke template. */
-export const getAcceptedReferences = memoize((glyph: string): Reference[] => [
+const getOwnReferences = memoize((glyph: string): Reference[] => [
   createReference(glyph, 'template', getStrokeTemplate(glyph).strokes),
   ...getHandwrittenForms(glyph).map(strokes => createReference(glyph, 'handwritten', strokes)),
 ]);
+
+/** Returns the shapes that are accepted for a canonical glyph. The first is its stroke template. */
+export const getAcceptedReferences = memoize((glyph: string): Reference[] => {
+  const equivalentGlyphs = EQUIVALENT_GLYPHS.find(glyphs => glyphs.includes(glyph)) ?? [];
+  return uniq([glyph, ...equivalentGlyphs]).flatMap(other => getOwnReferences(other));
+});
 
 /** Returns the accepted shapes of every glyph, and the scribbles. */
 export const getAllReferences = once((): Reference[] => {
   const glyphs = uniq([...TEMPLATE_CODE_POINTS, ...VOWEL_FORM_GLYPHS.map(getCanonicalGlyph)]);
   return [
-    ...glyphs.flatMap(glyph => getAcceptedReferences(glyph)),
+    ...glyphs.filter(glyph => glyph !== PHINTHU).flatMap(glyph => getOwnReferences(glyph)),
     ...createScribbleForms().map(strokes => createReference('', 'scribble', strokes)),
   ];
 });
 
 /** Returns the shapes that a canonical glyph can be mistaken for. */
-export const getRivalReferences = memoize((glyph: string): Reference[] => {
-  const equivalentGlyphs = EQUIVALENT_GLYPHS.find(glyphs => glyphs.includes(glyph)) ?? [glyph];
-  return getAllReferences().filter(reference => !equivalentGlyphs.includes(reference.glyph));
-});
+export const getRivalReferences = memoize((glyph: string): Reference[] =>
+  difference(getAllReferences(), getAcceptedReferences(glyph)),
+);
 
 function listUnfinishedForms(glyph: string): Stroke[][] {
   const { strokes, parts } = getStrokeTemplate(glyph);

@@ -1,9 +1,7 @@
-import sum from 'lodash/sum';
-
 import type { Point, Stroke } from '../../data/strokes/types';
 import { smoothStrokes } from './cleanInk';
 import { computeFrame, type Frame, normalizeStrokes } from './frame';
-import { divideStroke, measureStrokeLength } from './geometry';
+import { divideStroke, measureStrokeLength, measureTotalLength } from './geometry';
 import { computeHistogram } from './histogram';
 
 /** Matching time grows with the square of this count. */
@@ -30,7 +28,7 @@ export interface Shape {
 }
 
 function sampleStroke(stroke: Stroke, strokeIndex: number, step: number): Sample[] {
-  const sampleCount = Math.round(measureStrokeLength(stroke) / step);
+  const sampleCount = Math.max(1, Math.round(measureStrokeLength(stroke) / step));
   const points = divideStroke(stroke, 2 * sampleCount);
   const samples: Sample[] = [];
   for (let index = 1; index < points.length; index += 2) {
@@ -49,16 +47,13 @@ function sampleStroke(stroke: Stroke, strokeIndex: number, step: number): Sample
   return samples;
 }
 
-/** `sourceStrokes` must have a positive length. */
+/** `sourceStrokes` must not be empty. */
 export function describeShape(sourceStrokes: Stroke[]): Shape {
   const smoothedStrokes = smoothStrokes(sourceStrokes);
   const frame = computeFrame(smoothedStrokes);
   const strokes = normalizeStrokes(smoothedStrokes, frame);
-  const strokeLengths = strokes.map(measureStrokeLength);
-  const length = sum(strokeLengths);
-  const preferredStep = Math.max(MINIMUM_SAMPLE_STEP, length / MAXIMUM_SAMPLE_COUNT);
-  // Scattered specks would otherwise have no sample at all.
-  const step = Math.min(preferredStep, Math.max(...strokeLengths));
+  const length = measureTotalLength(strokes);
+  const step = Math.max(MINIMUM_SAMPLE_STEP, length / MAXIMUM_SAMPLE_COUNT);
   const samples = strokes.flatMap((stroke, index) => sampleStroke(stroke, index, step));
   return { frame, strokes, length, samples, histogram: computeHistogram(samples) };
 }

@@ -8,7 +8,9 @@ import type { DrawingFault, Strictness } from './types';
  * The fraction by which ink may be farther from the expected glyph than from an alternative, per
  * unit of histogram distance between the two. Look-alikes thus get the least tolerance.
  */
-const MAXIMUM_MARGINS: Record<Strictness, number> = { lenient: 0.24, normal: 0 };
+const MAXIMUM_MARGINS: Record<Strictness, number> = { lenient: 0.29, normal: 0.02 };
+/** References farther apart than this are unrelated, and earn no further tolerance. */
+const MAXIMUM_SEPARATION = 0.5;
 /** Scales the distance of a rival of another category, such as ๊ for ฒ, an unlikely mistake. */
 const OTHER_CATEGORY_PENALTY = 1.2;
 /** Breaks the tie where an unfinished glyph is another glyph, as ศ without its tail is ค. */
@@ -18,9 +20,9 @@ const NEAT_DISTANCE = 0.25;
 /** Beyond this distance an alternative is not named, since the learner would not recognize it. */
 const MAXIMUM_NAMED_DISTANCE = 0.42;
 
-const MAXIMUM_ERROR = 0.48;
+const MAXIMUM_ERROR = 0.465;
 /** A missing error that exceeds the stray error by more than this means an omitted section. */
-const MAXIMUM_MISSING_EXCESSES: Record<Strictness, number> = { lenient: 0.24, normal: 0.15 };
+const MAXIMUM_MISSING_EXCESSES: Record<Strictness, number> = { lenient: 0.2, normal: 0.14 };
 const MINIMUM_LENGTH_RATIO = 0.62;
 const MAXIMUM_LENGTH_RATIO = 1.4;
 /** A neat copy may go over its line twice. */
@@ -72,7 +74,9 @@ function findAlternative(recognition: Recognition, strictness: Strictness): Comp
     alternative.reference.shape.histogram,
   );
   const margin = expected.distance / Math.min(rivalDistance, faultyDistance) - 1;
-  return margin > MAXIMUM_MARGINS[strictness] * separation ? alternative : undefined;
+  return margin > MAXIMUM_MARGINS[strictness] * Math.min(separation, MAXIMUM_SEPARATION)
+    ? alternative
+    : undefined;
 }
 
 /** Returns the clear fault of recognized ink, if it has one. */

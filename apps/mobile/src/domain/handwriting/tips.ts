@@ -3,10 +3,8 @@ import sumBy from 'lodash/sumBy';
 import { getStrokeTemplate } from '../../data/strokes';
 import type { Stroke, StrokeTemplate } from '../../data/strokes/types';
 import type { WrittenComponent } from './analysis';
-import { type ElasticMatch, matchElastically } from './elasticMatch';
 import { measureDistance } from './geometry';
-import { getAcceptedReferences } from './references';
-import type { Shape } from './shape';
+import { matchTemplate } from './recognition';
 import type { DrawingTip } from './types';
 
 /** In normalized coordinates, where a glyph is about 3.5 high. A larger one gives fewer tips. */
@@ -43,20 +41,15 @@ function findFirstLoop(stroke: Stroke): Loop | null {
   return null;
 }
 
-function getTemplateShape({ component }: WrittenComponent): Shape {
-  return getAcceptedReferences(component.glyph)[0].shape;
-}
-
-function isStartWrong(written: WrittenComponent): boolean {
-  const inkStart = written.recognition.ink.strokes[0][0];
-  return [getTemplateShape(written), written.recognition.expected.reference.shape].every(
-    shape => measureDistance(inkStart, shape.strokes[0][0]) > START_TOLERANCE,
+function isStartWrong({ recognition: { ink, template, expected } }: WrittenComponent): boolean {
+  return [template, expected.reference.shape].every(
+    shape => measureDistance(ink.strokes[0][0], shape.strokes[0][0]) > START_TOLERANCE,
   );
 }
 
 function findTemplateHead(written: WrittenComponent): Loop | null {
   const [{ firstLoop }] = getStrokeTemplate(written.component.glyph).parts;
-  return firstLoop && findFirstLoop(getTemplateShape(written).strokes[0]);
+  return firstLoop && findFirstLoop(written.recognition.template.strokes[0]);
 }
 
 function isHeadReversed(written: WrittenComponent): boolean {
@@ -71,22 +64,15 @@ function isHeadReversed(written: WrittenComponent): boolean {
   );
 }
 
-function matchTemplate(written: WrittenComponent): ElasticMatch {
-  const { ink, expected } = written.recognition;
-  return expected.reference.kind === 'template'
-    ? expected.match
-    : matchElastically(ink, getTemplateShape(written));
-}
-
 /** Returns the indices of the template's strokes along which the ink mostly runs backward. */
 function findReversedStrokeIndices(written: WrittenComponent): number[] {
   const { strokeIndices } = written.component;
   const inkSamples = written.recognition.ink.samples;
-  const { samples, length } = getTemplateShape(written);
+  const { samples, length } = written.recognition.template;
   // The head has a tip of its own, and is most of a mark such as U+0E38.
   const headSampleCount = (samples.length * (findTemplateHead(written)?.length ?? 0)) / length;
   const agreements = strokeIndices.map(() => 0);
-  matchTemplate(written).forward.forEach(({ index }, inkIndex) => {
+  matchTemplate(written.recognition).forward.forEach(({ index }, inkIndex) => {
     if (index >= headSampleCount) {
       const { strokeIndex, angle } = samples[index];
       agreements[strokeIndex] += Math.cos(angle - inkSamples[inkIndex].angle) + DIRECTION_BIAS;
