@@ -63,7 +63,7 @@ function createNoise(
     0.3 * amplitude * Math.sin(2.3 * frequency * position + phases[1]);
 }
 
-export function addJitter(strokes: Stroke[], random: RandomSource, amplitude: number): Stroke[] {
+function addJitter(strokes: Stroke[], random: RandomSource, amplitude: number): Stroke[] {
   return mapPoints(strokes, ({ x, y }) => ({
     x: x + random(-amplitude, amplitude),
     y: y + random(-amplitude, amplitude),

@@ -1,3 +1,4 @@
+import { getStrokeTemplate } from '../../data/strokes';
 import type { Stroke } from '../../data/strokes/types';
 import { type Component, getSeparateComponents, getWholeComponent } from './components';
 import { measureDistance } from './geometry';
@@ -71,6 +72,10 @@ function analyzeAsComponents(components: Component[], strokes: Stroke[]): Analys
 /** Matches `strokes` to the components of `glyph` and finds their clear fault, if they have one. */
 export function analyzeStrokes(glyph: string, strokes: Stroke[], strictness: Strictness): Analysis {
   const components = getSeparateComponents(glyph);
+  if (strokes.length < components.length && getStrokeTemplate(glyph).parts.length > 1) {
+    const analysis = analyzeAsWhole(glyph, strokes, 'normal');
+    return { ...analysis, fault: analysis.fault ?? { kind: 'unfinished' } };
+  }
   const isSeparable =
     components.length > 1 &&
     strokes.length >= components.length &&

@@ -49,12 +49,14 @@ describe('gradeDrawing with simulated writers', () => {
     ['stroke', parts => parts.flat().map(stroke => [stroke])],
   ])('fails every vowel form that lacks a %s, even on lenient', (_, groupStrokes) => {
     const random = createRandomSource(13);
-    const acceptedGlyphs = VOWEL_FORM_GLYPHS.filter(glyph => {
-      const groups = groupStrokes(distortParts(glyph, random));
-      return groups.some(omitted =>
-        isAccepted(glyph, groups.filter(group => group !== omitted).flat(), 'free', 'lenient'),
-      );
-    });
+    const acceptedGlyphs = times(3, () => VOWEL_FORM_GLYPHS)
+      .flat()
+      .filter(glyph => {
+        const groups = groupStrokes(distortParts(glyph, random));
+        return groups.some(omitted =>
+          isAccepted(glyph, groups.filter(group => group !== omitted).flat(), 'free', 'lenient'),
+        );
+      });
     expect(acceptedGlyphs).toEqual([]);
   });
 
