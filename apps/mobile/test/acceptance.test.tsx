@@ -198,7 +198,7 @@ test('11. Mic denied', async () => {
   await fillField('Thai text', 'ชะนี');
   await fillField('Meaning', 'gibbon');
   await pressControl('Save');
-  expect(screen.getByRole('button', { name: 'ชะนี, gibbon' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^ชะนี, .*gibbon/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Play ชะนี' })).not.toBeOnTheScreen();
 });
 

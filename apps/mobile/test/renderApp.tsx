@@ -13,7 +13,7 @@ async function createTestApp() {
   return { services, device, repository: await openRepository(services) };
 }
 
-export async function launchApp(services: Services) {
+async function launchApp(services: Services) {
   render(<App services={services} />);
   await flushUpdates();
 }

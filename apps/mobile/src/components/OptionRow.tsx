@@ -34,6 +34,7 @@ export function OptionRow({ role, isSelected, onPress, ...rowProps }: OptionRowP
     <PressableSurface
       role={role}
       label={rowProps.title}
+      accessibilityHint={rowProps.caption}
       aria-checked={isSelected}
       onPress={onPress}
     >

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { joinLabels } from '../lib/format';
 import type { ColorToken } from '../theme/tokens';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
@@ -33,13 +34,17 @@ export function Row({ title, caption, leading, children }: RowProps): ReactNode 
 
 interface LinkRowProps extends RowProps {
   value?: string;
+  /** Needed where `leading` or `children` contains text. */
+  label?: string;
   onPress: () => void;
 }
 
-export function LinkRow({ value, onPress, children, ...rowProps }: LinkRowProps): ReactNode {
-  const label = [rowProps.title, rowProps.caption, value].filter(Boolean).join(', ');
+export function LinkRow({ value, label, onPress, children, ...rowProps }: LinkRowProps): ReactNode {
   return (
-    <PressableSurface label={label} onPress={() => onPress()}>
+    <PressableSurface
+      label={label ?? joinLabels(rowProps.title, rowProps.caption, value)}
+      onPress={() => onPress()}
+    >
       <Row {...rowProps}>
         {children}
         {value !== undefined && <Typography color="secondary">{value}</Typography>}

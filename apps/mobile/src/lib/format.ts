@@ -20,3 +20,8 @@ export function formatFileSize(sizeBytes: number): string {
     ? `${Math.ceil(sizeBytes / KILOBYTE)}\u00A0KB`
     : `${(sizeBytes / MEGABYTE).toFixed(1)}\u00A0MB`;
 }
+
+/** Builds an accessibility label from a control's texts, in visible order, skipping absent ones. */
+export function joinLabels(...texts: (string | false | null | undefined)[]): string {
+  return texts.filter(Boolean).join(', ');
+}

@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type ConsoleMessage, type Page } from '@playwright/test';
 import { PREVIEW_OPTIONS_KEY, type PreviewOptions } from '../../dev/preview/previewOptions';
 import { getStrokeTemplate } from '../../src/data/strokes';
 import type { Stroke } from '../../src/data/strokes/types';
@@ -141,17 +141,22 @@ export class AppDriver {
   }
 }
 
+/** True for messages that a test causes on purpose, with a catalogue fault or reduced motion. */
+function isProvoked(message: ConsoleMessage) {
+  const isFailedRequest =
+    message.location().url.includes('/catalogue/') && message.text().startsWith('Failed to load');
+  return (
+    isFailedRequest || message.text().startsWith('[Reanimated] Reduced motion setting is enabled')
+  );
+}
+
 /** Every browser test also fails on a console warning or an uncaught error. */
 export const test = baseTest.extend<{ app: AppDriver }>({
   app: async ({ page }, runTest) => {
     const messages: string[] = [];
     page.on('pageerror', error => messages.push(error.message));
     page.on('console', message => {
-      // Chromium logs the requests that the catalogue's fault modes fail on purpose.
-      const isFailedRequest =
-        message.location().url.includes('/catalogue/') &&
-        message.text().startsWith('Failed to load');
-      if (['warning', 'error'].includes(message.type()) && !isFailedRequest) {
+      if (['warning', 'error'].includes(message.type()) && !isProvoked(message)) {
         messages.push(message.text());
       }
     });

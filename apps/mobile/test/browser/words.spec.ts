@@ -36,7 +36,7 @@ test('a learner adds a word, records it, puts it in a collection and writes it',
   await app.tapControl('Collections', 'tab');
   await app.tapControl('Zoo, 1 word');
   const playback = waitForPlayback(page);
-  await app.tapControl('ชะนี, gibbon');
+  await app.tapControl(/^ชะนี, .*gibbon/);
   expect(await playback).toBeGreaterThan(0.5);
 
   await app.tapControl('Write it');

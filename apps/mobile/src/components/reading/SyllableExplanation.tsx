@@ -2,12 +2,13 @@ import type { Syllable } from '@akson/thai';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TONE_LABELS } from '../../domain/reading/labels';
+import { CLASS_LABELS, TONE_LABELS } from '../../domain/reading/labels';
 import {
   explainTone,
   listSyllableParts,
   type SyllablePart,
 } from '../../domain/reading/syllableParts';
+import { joinLabels } from '../../lib/format';
 import { useStackNavigation } from '../../navigation/routes';
 import { Badge } from '../Badge';
 import { ClassBadge } from '../characters/ClassBadge';
@@ -21,10 +22,14 @@ import { ToneContour } from './ToneContour';
 function PartRow({ part, syllable }: { part: SyllablePart; syllable: Syllable }): ReactNode {
   const navigation = useStackNavigation();
   const { glyph, sound, role, characterId, decides } = part;
+  const badgeTitles = {
+    class: CLASS_LABELS[syllable.consonantClass],
+    ending: syllable.ending === 'live' ? 'Live' : 'Dead',
+  };
   const row = (
     <Row title={sound} caption={role} leading={<GlyphTile glyph={glyph} />}>
       {decides === 'class' && <ClassBadge consonantClass={syllable.consonantClass} />}
-      {decides === 'ending' && <Badge title={syllable.ending === 'live' ? 'Live' : 'Dead'} />}
+      {decides === 'ending' && <Badge title={badgeTitles.ending} />}
     </Row>
   );
   if (characterId === undefined) {
@@ -32,7 +37,7 @@ function PartRow({ part, syllable }: { part: SyllablePart; syllable: Syllable })
   }
   return (
     <PressableSurface
-      label={`${glyph}, ${sound}, ${role}`}
+      label={joinLabels(glyph, sound, role, decides && badgeTitles[decides])}
       onPress={() => navigation.navigate('CharacterDetail', { characterId })}
     >
       {row}

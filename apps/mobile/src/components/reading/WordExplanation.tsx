@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { readWord } from '../../domain/reading/readWord';
 import type { Word } from '../../domain/words/types';
 import { useSetting } from '../../hooks/useSettings';
+import { joinLabels } from '../../lib/format';
 import { PressableSurface } from '../PressableSurface';
 import { ThaiText } from '../ThaiText';
 import { Typography } from '../Typography';
@@ -22,8 +23,7 @@ function SyllableTab({ syllable, isSelected, onPress }: SyllableTabProps): React
   return (
     <PressableSurface
       role="tab"
-      label={spelling}
-      accessibilityLanguage="th"
+      label={joinLabels(spelling, showRomanization && syllable.romanization)}
       aria-selected={isSelected}
       onPress={onPress}
       className={clsx(

@@ -3,12 +3,18 @@ import { View } from 'react-native';
 import { toWordItem } from '../../domain/practice/items';
 import type { Word } from '../../domain/words/types';
 import { useSetting } from '../../hooks/useSettings';
+import { joinLabels } from '../../lib/format';
 import { useStackNavigation } from '../../navigation/routes';
 import { Badge } from '../Badge';
 import { PressableSurface } from '../PressableSurface';
 import { SpeakerButton } from '../SpeakerButton';
 import { ThaiText } from '../ThaiText';
 import { Typography } from '../Typography';
+
+/** The text of a WordSummary, as an accessibility label. */
+export function describeWord(word: Word, showRomanization: boolean): string {
+  return joinLabels(word.thai, showRomanization && word.romanization, word.meaning);
+}
 
 export function WordSummary({ word }: { word: Word }): ReactNode {
   const showRomanization = useSetting('showRomanization');
@@ -34,10 +40,11 @@ export function WordSummary({ word }: { word: Word }): ReactNode {
 /** Opens Word detail. `children` are further controls at the right end. */
 export function WordRow({ word, children }: PropsWithChildren<{ word: Word }>): ReactNode {
   const navigation = useStackNavigation();
+  const showRomanization = useSetting('showRomanization');
   return (
     <View className="flex-row items-center gap-2 border-b border-line">
       <PressableSurface
-        label={`${word.thai}, ${word.meaning}`}
+        label={joinLabels(describeWord(word, showRomanization), word.source === 'user' && 'Own')}
         onPress={() => navigation.navigate('WordDetail', { wordId: word.id })}
         className="flex-1 flex-row items-center gap-2"
       >

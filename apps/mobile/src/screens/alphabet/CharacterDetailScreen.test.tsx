@@ -25,7 +25,7 @@ test('lists common words that use the character', async () => {
 
   await pressControl(/^ก, /);
 
-  expect(screen.getByRole('button', { name: 'กิน, to eat' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^กิน, .*to eat/ })).toBeOnTheScreen();
 });
 
 test('includes an excluded character before practising it', async () => {

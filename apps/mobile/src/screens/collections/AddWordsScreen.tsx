@@ -9,12 +9,13 @@ import { Screen, ScreenFooter } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { NoMatchingWords } from '../../components/words/NoMatchingWords';
 import { WordList } from '../../components/words/WordList';
-import { WordSummary } from '../../components/words/WordRow';
+import { describeWord, WordSummary } from '../../components/words/WordRow';
 import { WordSearchField } from '../../components/words/WordSearchField';
 import type { Word } from '../../domain/words/types';
 import { useAddWords, useCollectionWords } from '../../hooks/useCollections';
+import { useSetting } from '../../hooks/useSettings';
 import { useWordSearch } from '../../hooks/useWords';
-import { formatCount } from '../../lib/format';
+import { formatCount, joinLabels } from '../../lib/format';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function AddWordsScreen({ route, navigation }: ScreenProps<'AddWords'>): ReactNode {
@@ -24,6 +25,7 @@ export function AddWordsScreen({ route, navigation }: ScreenProps<'AddWords'>): 
   const { words, loadNextPage } = useWordSearch(query, { kind: 'all' });
   const members = useCollectionWords(collectionId);
   const memberIds = useMemo(() => new Set(members?.map(({ id }) => id)), [members]);
+  const showRomanization = useSetting('showRomanization');
   const addWords = useAddWords();
 
   function renderWord({ item: word }: { item: Word }): ReactElement {
@@ -32,7 +34,7 @@ export function AddWordsScreen({ route, navigation }: ScreenProps<'AddWords'>): 
     return (
       <PressableSurface
         role="checkbox"
-        label={`${word.thai}, ${word.meaning}`}
+        label={joinLabels(describeWord(word, showRomanization), isMember && 'Added')}
         aria-checked={isMember || isSelected}
         disabled={isMember}
         onPress={() => setSelectedIds(ids => xor(ids, [word.id]))}

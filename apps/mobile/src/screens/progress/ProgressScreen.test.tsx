@@ -30,7 +30,7 @@ test('shows the answers of each day', () => {
 });
 
 test('shows the mastery of each character', () => {
-  expect(screen.getByLabelText('dɔɔ dèk: 83% mastery')).toBeOnTheScreen();
+  expect(screen.getByLabelText('ด, dɔɔ dèk: 83% mastery')).toBeOnTheScreen();
 });
 
 test('opens the words that need only mastered and excluded characters', async () => {

@@ -61,7 +61,7 @@ export function ProgressScreen(): ReactNode {
               <CharacterTile
                 key={character.id}
                 character={character}
-                label={`${character.name}: ${formatPercent(masteryById[character.id] ?? 0)} mastery`}
+                label={`${character.glyph}, ${character.name}: ${formatPercent(masteryById[character.id] ?? 0)} mastery`}
                 emphasis={getEmphasis(masteryById[character.id])}
                 onPress={openCharacter}
               />

@@ -112,7 +112,7 @@ describe('the summary', () => {
     await finishWithFirstMissed();
 
     expect(screen.getByLabelText('Score: 9 of 10')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^gɔɔ gài, You chose [ขคง]$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^ก, gɔɔ gài, You chose [ขคง]$/ })).toBeOnTheScreen();
   });
 
   test('repeats a single miss once', async () => {

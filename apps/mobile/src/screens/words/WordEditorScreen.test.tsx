@@ -125,7 +125,7 @@ describe('a new word', () => {
 
 describe('an own word', () => {
   beforeEach(async () => {
-    await pressControl('ขนมครก, coconut pancakes');
+    await pressControl(/^ขนมครก, .*coconut pancakes/);
     await pressControl('Edit');
   });
 
@@ -133,7 +133,7 @@ describe('an own word', () => {
     await fillField('Meaning', 'coconut puddings');
     await pressControl('Save');
 
-    expect(screen.getByRole('button', { name: 'ขนมครก, coconut puddings' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^ขนมครก, .*coconut puddings/ })).toBeOnTheScreen();
   });
 
   test('keeps its old recording after a discarded edit', async () => {

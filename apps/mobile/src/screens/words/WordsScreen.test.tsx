@@ -13,7 +13,7 @@ beforeEach(async () => {
 test('finds a word by a romanisation typed on a plain keyboard', async () => {
   await fillField('Search words', 'chang');
 
-  expect(screen.getByRole('button', { name: 'ช้าง, elephant' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^ช้าง, .*elephant/ })).toBeOnTheScreen();
 });
 
 test('says when nothing matches', async () => {
@@ -70,7 +70,7 @@ describe('the detail of a built-in word', () => {
 });
 
 test('the detail of an own word labels its reading as worked out', async () => {
-  await pressControl('ข้าวซอย, curry noodles');
+  await pressControl(/^ข้าวซอย, .*curry noodles/);
 
   expect(screen.getByText(/^Worked out from the spelling/)).toBeOnTheScreen();
 });

@@ -55,7 +55,7 @@ export const HOME_SCENES: Record<string, Scene> = {
     await app.setPreviewOptions({ isOffline: true });
     await app.tapControl('Progress', 'tab');
     await inspectState('progress-offline');
-    await app.getControl(/^sà-rà à: /).scrollIntoViewIfNeeded();
+    await app.getControl(/sà-rà à: /).scrollIntoViewIfNeeded();
     await inspectState('progress-grid');
     await app.tapControl('Settings');
     await inspectState('settings');

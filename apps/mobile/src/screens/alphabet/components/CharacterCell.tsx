@@ -4,7 +4,7 @@ import { PressableSurface } from '../../../components/PressableSurface';
 import { Typography } from '../../../components/Typography';
 import type { Character } from '../../../data/characters/types';
 import { useSetting } from '../../../hooks/useSettings';
-import { formatPercent } from '../../../lib/format';
+import { formatPercent, joinLabels } from '../../../lib/format';
 import { useStackNavigation } from '../../../navigation/routes';
 
 interface CharacterCellProps {
@@ -17,11 +17,16 @@ interface CharacterCellProps {
 function Cell({ character, mastery, isExcluded, onToggle }: CharacterCellProps): ReactNode {
   const navigation = useStackNavigation();
   const showRomanization = useSetting('showRomanization');
-  const { id, glyph, name, romanization } = character;
+  const { id, glyph, kind, name, romanization } = character;
   const toggleExclusion = (): void => onToggle(id, !isExcluded);
   return (
     <PressableSurface
-      label={`${glyph}, ${name}, mastery ${formatPercent(mastery)}${isExcluded ? ', excluded' : ''}`}
+      label={joinLabels(
+        glyph,
+        kind === 'consonant' ? name : romanization,
+        `mastery ${formatPercent(mastery)}`,
+        isExcluded && 'excluded',
+      )}
       onPress={() => navigation.navigate('CharacterDetail', { characterId: id })}
       onLongPress={toggleExclusion}
       accessibilityActions={[

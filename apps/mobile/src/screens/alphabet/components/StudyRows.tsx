@@ -9,7 +9,7 @@ import {
 } from '../../../domain/course/courseProgress';
 import { useStartSession } from '../../../hooks/session/useStartSession';
 import { useCompletedLessonIds, useDueCount } from '../../../hooks/useProgress';
-import { formatNumber } from '../../../lib/format';
+import { formatNumber, joinLabels } from '../../../lib/format';
 import { useStackNavigation } from '../../../navigation/routes';
 
 const PREVIEW_GLYPH_COUNT = 4;
@@ -18,15 +18,19 @@ export function CourseRow(): ReactNode {
   const navigation = useStackNavigation();
   const completedIds = useCompletedLessonIds() ?? [];
   const lesson = findNextLesson(completedIds);
+  const title = lesson ? describeLesson(lesson) : 'Course complete';
+  const caption = describeCourseProgress(completedIds);
+  const glyphs = lesson?.glyphs.slice(0, PREVIEW_GLYPH_COUNT).join(' ');
   return (
     <LinkRow
-      title={lesson ? describeLesson(lesson) : 'Course complete'}
-      caption={describeCourseProgress(completedIds)}
+      title={title}
+      caption={caption}
+      label={joinLabels(title, caption, glyphs)}
       onPress={() => navigation.navigate('Course')}
     >
-      {lesson && (
+      {glyphs !== undefined && (
         <ThaiText size="small" isFixedSize>
-          {lesson.glyphs.slice(0, PREVIEW_GLYPH_COUNT).join(' ')}
+          {glyphs}
         </ThaiText>
       )}
     </LinkRow>

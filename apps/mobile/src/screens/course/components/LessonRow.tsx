@@ -9,6 +9,7 @@ import { ThaiText } from '../../../components/ThaiText';
 import { Typography } from '../../../components/Typography';
 import type { Lesson } from '../../../data/course/types';
 import { describeLesson, getLessonNumber } from '../../../domain/course/courseProgress';
+import { joinLabels } from '../../../lib/format';
 
 interface LessonRowProps {
   lesson: Lesson;
@@ -20,7 +21,12 @@ interface LessonRowProps {
 export function LessonRow({ lesson, isNext, isCompleted, onPress }: LessonRowProps): ReactNode {
   return (
     <PressableSurface
-      label={`${describeLesson(lesson)}${isCompleted ? ', done' : ''}${isNext ? ', next' : ''}`}
+      label={joinLabels(
+        describeLesson(lesson),
+        ...lesson.glyphs,
+        isCompleted && 'done',
+        isNext && 'next',
+      )}
       onPress={onPress}
       className={clsx(
         '-mx-2.5 flex-row items-center gap-3.5 rounded-card px-2.5 pb-1.5 pt-2.5',

@@ -5,7 +5,7 @@ import { LinkRow } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { getCharacter } from '../../../data/characters';
 import { useConfusedPairs } from '../../../hooks/useProgress';
-import { formatCount } from '../../../lib/format';
+import { formatCount, joinLabels } from '../../../lib/format';
 import { useStackNavigation } from '../../../navigation/routes';
 
 export function ConfusedPairs(): ReactNode {
@@ -18,11 +18,14 @@ export function ConfusedPairs(): ReactNode {
     <Section title="Most often mixed up">
       {pairs.map(({ firstId, secondId, mistakeCount }) => {
         const [first, second] = [firstId, secondId].map(getCharacter);
+        const title = `${first.meaning} · ${second.meaning}`;
+        const caption = formatCount(mistakeCount, 'mix-up');
         return (
           <LinkRow
             key={`${firstId} ${secondId}`}
-            title={`${first.meaning} · ${second.meaning}`}
-            caption={formatCount(mistakeCount, 'mix-up')}
+            title={title}
+            caption={caption}
+            label={joinLabels(first.glyph, second.glyph, title, caption)}
             leading={
               <View className="flex-row gap-1.5">
                 <GlyphTile glyph={first.glyph} />

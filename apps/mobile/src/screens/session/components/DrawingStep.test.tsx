@@ -106,7 +106,9 @@ describe('writing a look-alike', () => {
     await pressControl('Back');
     await openTab('Progress');
 
-    expect(screen.getByRole('button', { name: 'sailing junk · bag, 1 mix-up' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'ภ, ถ, sailing junk · bag, 1 mix-up' }),
+    ).toBeOnTheScreen();
   });
 });
 

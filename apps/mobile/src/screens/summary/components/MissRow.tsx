@@ -4,6 +4,7 @@ import { MasteryRing } from '../../../components/characters/MasteryRing';
 import { LinkRow, Row } from '../../../components/Row';
 import type { Result } from '../../../domain/practice/sessionState';
 import { useCharacterMastery } from '../../../hooks/useProgress';
+import { joinLabels } from '../../../lib/format';
 import { useStackNavigation } from '../../../navigation/routes';
 
 export function MissRow({ question, answer: { mistakenFor } }: Result): ReactNode {
@@ -35,6 +36,7 @@ export function MissRow({ question, answer: { mistakenFor } }: Result): ReactNod
         <LinkRow
           title={item.character.name}
           caption={caption ?? item.meaning}
+          label={joinLabels(item.thai, item.character.name, caption ?? item.meaning)}
           leading={<MasteryRing glyph={item.thai} mastery={masteryById?.[item.itemId]} />}
           onPress={() =>
             mistakenFor?.itemId
