@@ -16,7 +16,7 @@ import {
 import { useSetting, useUpdateSettings } from './useSettings';
 import { useToast } from './useToast';
 
-const CONFUSED_PAIR_LIMIT = 5;
+const CONFUSED_PAIR_LIMIT = 3;
 const EXCLUDED_IDS_KEY: ['progress', string] = ['progress', 'excludedIds'];
 
 /** For results that depend on the clock: they refresh each minute and on return to the app. */

@@ -123,6 +123,7 @@ export const THAI_FONT_SIZES = {
   small: 20,
   medium: 26,
   large: 36,
+  choice: 46,
   word: 52,
   shortWord: 68,
   compactGlyph: 100,

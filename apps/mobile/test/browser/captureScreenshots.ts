@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import path from 'node:path';
 import { test } from './appDriver';
 import { SCENES } from './scenes';
@@ -5,8 +6,17 @@ import { SCENES } from './scenes';
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../../output/screenshots');
 const TRANSITION_MILLISECONDS = 600;
 
-/** A browser has no system font scale, so this enlarges the interface text instead. */
-const LARGE_TEXT_CSS = '[style*="PretendardStd"] { zoom: 1.5; }';
+/** A browser has no system font scale, so this enlarges the text and the scale that the app reads. */
+async function simulateFontScale(page: Page, fontScale: number) {
+  await page.route('**/assets/*.{js,css}', async route => {
+    const response = await route.fetch();
+    const text = await response.text();
+    const body = route.request().url().endsWith('.css')
+      ? `${text} [style*="PretendardStd"] { zoom: ${fontScale}; }`
+      : text.replaceAll('fontScale: 1,', `fontScale: ${fontScale},`);
+    await route.fulfill({ response, body });
+  });
+}
 
 const DEVICES = [
   { name: 'small', viewport: { width: 360, height: 640 }, schemes: ['light', 'dark'] },
@@ -16,7 +26,7 @@ const DEVICES = [
     name: 'enlarged-text',
     viewport: { width: 390, height: 844 },
     schemes: ['light'],
-    css: LARGE_TEXT_CSS,
+    fontScale: 1.5,
   },
 ] as const;
 
@@ -26,11 +36,12 @@ for (const device of DEVICES) {
 
     for (const [sceneName, runScene] of Object.entries(SCENES)) {
       test(sceneName, async ({ app, page }) => {
+        if ('fontScale' in device) {
+          await simulateFontScale(page, device.fontScale);
+        }
         await runScene(app, async stateName => {
           await app.setPreviewOptions({ hasSystemBars: true });
-          if ('css' in device) {
-            await page.addStyleTag({ content: device.css });
-          }
+
           for (const colorScheme of device.schemes) {
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(TRANSITION_MILLISECONDS);

@@ -5,6 +5,9 @@ import type { Point, Stroke, StrokeTemplate } from '../../data/strokes/types';
 /** The side of the SVG view box that shows the unit square. */
 export const VIEW_SIZE = 100;
 
+/** The width of a model letter's outline, relative to the ink. */
+export const OUTLINE_WIDTH_RATIO = 2;
+
 export function formatPoint({ x, y }: Point): string {
   'worklet';
   return `${(x * VIEW_SIZE).toFixed(2)} ${(y * VIEW_SIZE).toFixed(2)}`;

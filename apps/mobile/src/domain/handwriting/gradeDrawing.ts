@@ -13,7 +13,7 @@ import { findTips } from './tips';
 import { findTraceFault } from './traceFault';
 import type { Drawing, DrawingFault, DrawingGrade, Strictness } from './types';
 
-const PASSING_SCORES: Record<Strictness, number> = { lenient: 0.55, normal: 0.7 };
+export const PASSING_SCORES: Record<Strictness, number> = { lenient: 0.55, normal: 0.7 };
 
 type Verdict = Pick<DrawingGrade, 'score' | 'isCorrect' | 'fault'>;
 type Assessment = Omit<DrawingGrade, 'tips'>;

@@ -1,10 +1,9 @@
 import meanBy from 'lodash/meanBy';
 import { findCharacterByGlyph } from '../../data/characters';
+import { PASSING_SCORES } from '../handwriting/gradeDrawing';
 import type { DrawingGrade, Strictness } from '../handwriting/types';
 import { toDisplayGlyph, type Item } from './items';
 import type { Choice } from './steps';
-
-const PASSING_SCORES: Record<Strictness, number> = { lenient: 0.55, normal: 0.7 };
 
 export interface Answer {
   isCorrect: boolean;

@@ -33,7 +33,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           </View>
         </View>
         <Typography variant="hero" role="heading">
-          {'Read and write Thai,\none stroke at a time'}
+          {'Read and write Thai, one\u00A0stroke at a time'}
         </Typography>
         <Typography color="secondary">
           No account, no connection needed. You will write your first word in five minutes.

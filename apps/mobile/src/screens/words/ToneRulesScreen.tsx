@@ -79,7 +79,7 @@ export function ToneRulesScreen(): ReactNode {
         <View className="flex-row border-b border-line pb-2">
           <View className="flex-1" />
           {CONSONANT_CLASSES.map(consonantClass => (
-            <View key={consonantClass} className="flex-1 items-center">
+            <View key={consonantClass} className="flex-1 items-center px-0.5">
               <ClassBadge consonantClass={consonantClass} />
             </View>
           ))}

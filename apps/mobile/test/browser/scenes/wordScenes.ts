@@ -12,7 +12,7 @@ export const WORD_SCENES: Record<string, Scene> = {
     await inspectState('no-results');
     await app.fillField('Search words', 'aroi');
     await app.tapControl(/^อร่อย, /);
-    await app.tapControl('ร่อย', 'tab');
+    await app.tapControl(/^ร่อย/, 'tab');
     await inspectState('detail-syllables');
     await app.tapControl('Back');
     await app.fillField('Search words', 'rice');

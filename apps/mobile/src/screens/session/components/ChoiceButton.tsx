@@ -48,6 +48,7 @@ export function ChoiceButton({ choice, selectedChoice, onPress }: ChoiceButtonPr
   const { className, color, icon } = APPEARANCES[getState(choice, selectedChoice)];
   const isThai = isThaiLabel(label);
   const isLong = label.length > LONG_LABEL_LENGTH;
+  const glyphSize = isShortScreen || !item ? 'large' : 'choice';
   const wordSize = isLong ? 'small' : 'medium';
   return (
     <PressableSurface
@@ -65,7 +66,7 @@ export function ChoiceButton({ choice, selectedChoice, onPress }: ChoiceButtonPr
       {tone && <ToneContour tone={tone} width={34} color={color} />}
       {isThai ? (
         <ThaiText
-          size={item?.itemType === 'word' ? wordSize : 'large'}
+          size={item?.itemType === 'word' ? wordSize : glyphSize}
           color={color}
           isFixedSize
           className="self-stretch text-center"

@@ -4,16 +4,14 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedProps } from 'react-native-reanimated';
 import { AnimatedPath, InkPath, ROUND_PEN } from '../../../components/drawing/InkPath';
 import { RuledPaper } from '../../../components/drawing/RuledPaper';
-import { StrokeAnimation } from '../../../components/drawing/StrokeAnimation';
 import { DirectionArrows, StartNumbers } from '../../../components/drawing/StrokeMarkers';
-import { getInkWidth } from '../../../components/drawing/svgPaths';
+import { getInkWidth, OUTLINE_WIDTH_RATIO } from '../../../components/drawing/svgPaths';
 import { getStrokeTemplate } from '../../../data/strokes';
 import type { Stroke, StrokeTemplate } from '../../../data/strokes/types';
 import type { DrawingGrade, DrawingMode } from '../../../domain/handwriting/types';
 import { usePalette } from '../../../theme/ThemeProvider';
+import { GradedInk } from './GradedInk';
 import { useInkGesture } from './useInkGesture';
-
-const OUTLINE_WIDTH_RATIO = 2;
 
 function TraceOutline({
   template,
@@ -31,45 +29,6 @@ function TraceOutline({
       />
       <DirectionArrows template={template} />
       <StartNumbers template={template} drawnCount={drawnCount} />
-    </>
-  );
-}
-
-interface GradedInkProps {
-  template: StrokeTemplate;
-  strokes: Stroke[];
-  grade: DrawingGrade;
-}
-
-/** The learner's ink over the model letter. A miss marks the stray and missing parts. */
-function GradedInk({
-  template,
-  strokes,
-  grade: { isCorrect, fault, tips, overlay },
-}: GradedInkProps): ReactNode {
-  const inkWidth = getInkWidth(template);
-  const needsGuide = !isCorrect || tips.length > 0;
-  // Marking stray and missing parts together is hard to read.
-  const marksMissingParts =
-    fault?.kind === 'unfinished' || (!isCorrect && overlay.strayStrokes.length === 0);
-  const model = { ...template, strokes: overlay.modelStrokes };
-  return (
-    <>
-      <InkPath strokes={model.strokes} color="brand-muted" width={inkWidth * OUTLINE_WIDTH_RATIO} />
-      <InkPath strokes={strokes} color="primary" width={inkWidth} />
-      {!isCorrect && (
-        <InkPath strokes={overlay.strayStrokes} color="danger" width={inkWidth * 1.05} />
-      )}
-      {needsGuide && <StrokeAnimation template={model} color="progress" width={inkWidth / 3} />}
-      {marksMissingParts && (
-        <InkPath
-          strokes={overlay.missingStrokes}
-          color="danger"
-          width={inkWidth * 0.6}
-          dashLengths={[0.01, inkWidth]}
-        />
-      )}
-      {needsGuide && <StartNumbers template={model} />}
     </>
   );
 }

@@ -1,14 +1,16 @@
 import { clsx } from 'clsx';
+import clamp from 'lodash/clamp';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo, View, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { FadeIn } from '../../../components/FadeIn';
 import { Icon } from '../../../components/Icon';
 import { Typography } from '../../../components/Typography';
 import { useServices } from '../../../services/ServicesContext';
+import { MAXIMUM_FONT_SCALE } from '../../../theme/tokens';
 
 const PANEL_HEIGHT = 196;
 const SHORT_TITLE_LENGTH = 12;
@@ -16,7 +18,8 @@ const PANEL_POSITION: ViewStyle = { position: 'absolute', left: 0, right: 0, bot
 
 /** The height that a question leaves free, so that the panel neither covers nor moves its content. */
 export function useFeedbackHeight(): number {
-  return PANEL_HEIGHT + useSafeAreaInsets().bottom;
+  const fontScale = clamp(useWindowDimensions().fontScale, 1, MAXIMUM_FONT_SCALE);
+  return PANEL_HEIGHT * fontScale + useSafeAreaInsets().bottom;
 }
 
 interface FeedbackPanelProps extends PropsWithChildren {
