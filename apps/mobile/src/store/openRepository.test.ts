@@ -36,6 +36,10 @@ test('a first launch installs the common words and nothing else', async () => {
   expect(await freshStore.repository.collections.listCollections()).toEqual([]);
 });
 
+test('a launch sets temp_store to MEMORY, so that SQLite needs no temporary directory', () => {
+  expect(queryColumn(store, 'PRAGMA temp_store')).toEqual([2]);
+});
+
 test('a later launch does not load the word list', async () => {
   const loadWords = jest.fn();
   await openRepository(store, { version: 1, loadWords });

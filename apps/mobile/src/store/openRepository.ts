@@ -27,6 +27,9 @@ export async function openRepository(
   const audioFiles = createAudioFiles(fileSystem, connection);
   const context = { connection, audioFiles, getCurrentTime };
 
+  // Android 12 and earlier give SQLite no temporary directory, so a statement whose journal or sort
+  // spills to a file fails there. Installing the common words is one.
+  await connection.execute('PRAGMA temp_store = MEMORY');
   await migrateDatabase(connection, MIGRATIONS);
   await abandonActiveSessions(context);
   await installCommonWords(context, wordList);
