@@ -1,13 +1,16 @@
 // Times are in milliseconds since the epoch. Dates are local calendar dates, as yyyy-MM-dd.
 
 const CREATE_WORD_TABLES = [
+  // meaning_key identifies duplicates. list_order sorts own words first, then the common words by
+  // rank, then the rest.
   `CREATE TABLE words (
     id TEXT PRIMARY KEY,
     thai TEXT NOT NULL,
     romanization TEXT,
     meaning TEXT NOT NULL,
-    romanization_key TEXT NOT NULL,
     meaning_key TEXT NOT NULL,
+    meaning_search_key TEXT NOT NULL,
+    romanization_search_key TEXT NOT NULL,
     source TEXT NOT NULL CHECK (source IN ('builtin', 'user', 'imported')),
     rank_index INTEGER,
     audio_path TEXT,
@@ -81,12 +84,11 @@ const CREATE_PROGRESS_TABLES = [
     is_correct INTEGER NOT NULL,
     score REAL NOT NULL CHECK (score BETWEEN 0 AND 1),
     mistaken_for_id TEXT,
-    previous_mastery REAL NOT NULL,
     answered_at INTEGER NOT NULL,
     local_date TEXT NOT NULL,
     UNIQUE (session_id, question_index)
   ) STRICT`,
-  // The next three tables summarise attempts, so that no screen has to read them.
+  // The next three tables summarize attempts, so that no screen has to read them.
   `CREATE TABLE mastery (
     item_type TEXT NOT NULL,
     item_id TEXT NOT NULL,

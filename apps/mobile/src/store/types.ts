@@ -39,7 +39,6 @@ export interface WordReader {
   getCommonWordsByRank(rankIndices: number[]): Promise<Word[]>;
   /** The best-ranked common word of each spelling that has one, in the order of `spellings`. */
   getCommonWordsBySpelling(spellings: string[]): Promise<Word[]>;
-  getCommonWordsContaining(text: string, limit: number): Promise<Word[]>;
   /** Those of `wordIds` whose meaning also belongs to a word with another spelling. */
   getIdsWithSharedMeaning(wordIds: string[]): Promise<string[]>;
 }
@@ -84,18 +83,13 @@ export interface AnswerInput extends ItemReference {
   mistakenForId: string | null;
 }
 
-export interface MasteryChange {
-  previousMastery: number;
-  mastery: number;
-}
-
 export interface PracticeRepository {
   /** Resolves with the session's id. */
   startSession(input: SessionInput): Promise<string>;
   /** Has no effect on a session that has already ended. */
   endSession(sessionId: string, state: 'finished' | 'abandoned'): Promise<void>;
-  /** A repeated `sessionId` and `questionIndex` writes nothing and returns the first result. */
-  recordAnswer(answer: AnswerInput): Promise<MasteryChange>;
+  /** A repeated `sessionId` and `questionIndex` writes nothing. */
+  recordAnswer(answer: AnswerInput): Promise<void>;
 }
 
 export interface ConfusedPair {

@@ -3,35 +3,27 @@ import { calculateMastery } from '../../domain/progress/mastery';
 import { scheduleReview, type ReviewCard } from '../../domain/progress/reviewSchedule';
 import { createUuid } from '../../lib/createUuid';
 import type { SqlExecutor } from '../../services/types';
-import type { AnswerInput, MasteryChange } from '../types';
+import type { AnswerInput } from '../types';
 
-function toMasteryChange(previousMastery: number, score: number): MasteryChange {
-  return { previousMastery, mastery: calculateMastery(previousMastery, score) };
-}
-
-async function findRecordedChange(
-  transaction: SqlExecutor,
-  answer: AnswerInput,
-): Promise<MasteryChange | null> {
-  const [attempt] = await transaction.execute<{ previousMastery: number; score: number }>(
-    `SELECT previous_mastery AS previousMastery, score FROM attempts
-     WHERE session_id = ? AND question_index = ?`,
+async function isAnswerRecorded(transaction: SqlExecutor, answer: AnswerInput): Promise<boolean> {
+  const attempts = await transaction.execute(
+    'SELECT id FROM attempts WHERE session_id = ? AND question_index = ?',
     [answer.sessionId, answer.questionIndex],
   );
-  return attempt ? toMasteryChange(attempt.previousMastery, attempt.score) : null;
+  return attempts.length > 0;
 }
 
 async function updateMastery(
   transaction: SqlExecutor,
   { itemType, itemId, isCorrect, score }: AnswerInput,
   now: Date,
-): Promise<MasteryChange> {
+): Promise<void> {
   const [previous] = await transaction.execute<ReviewCard & { value: number }>(
     `SELECT value, stability, difficulty, last_seen_at AS lastSeenAt, due_at AS dueAt
      FROM mastery WHERE item_type = ? AND item_id = ?`,
     [itemType, itemId],
   );
-  const change = toMasteryChange(previous?.value ?? 0, score);
+  const mastery = calculateMastery(previous?.value ?? 0, score);
   const { stability, difficulty, lastSeenAt, dueAt } = scheduleReview(
     previous ?? null,
     isCorrect,
@@ -42,20 +34,19 @@ async function updateMastery(
     `REPLACE INTO mastery (item_type, item_id, value, stability, difficulty, last_seen_at, due_at)
      SELECT ?1, ?2, ?3, ?4, ?5, ?6, ?7
      WHERE ?1 = 'character' OR EXISTS (SELECT 1 FROM words WHERE id = ?2)`,
-    [itemType, itemId, change.mastery, stability, difficulty, lastSeenAt, dueAt],
+    [itemType, itemId, mastery, stability, difficulty, lastSeenAt, dueAt],
   );
-  return change;
 }
 
 async function insertAttempt(
   transaction: SqlExecutor,
-  answer: AnswerInput & MasteryChange,
+  answer: AnswerInput,
   now: Date,
 ): Promise<void> {
   await transaction.execute(
     `INSERT INTO attempts (id, session_id, question_index, item_type, item_id, exercise_type,
-       is_correct, score, mistaken_for_id, previous_mastery, answered_at, local_date)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+       is_correct, score, mistaken_for_id, answered_at, local_date)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       createUuid(),
       answer.sessionId,
@@ -66,7 +57,6 @@ async function insertAttempt(
       Number(answer.isCorrect),
       answer.score,
       answer.mistakenForId,
-      answer.previousMastery,
       now.getTime(),
       toLocalDate(now),
     ],
@@ -107,14 +97,12 @@ export async function recordAnswer(
   transaction: SqlExecutor,
   answer: AnswerInput,
   now: Date,
-): Promise<MasteryChange> {
-  const recordedChange = await findRecordedChange(transaction, answer);
-  if (recordedChange) {
-    return recordedChange;
+): Promise<void> {
+  if (await isAnswerRecorded(transaction, answer)) {
+    return;
   }
-  const change = await updateMastery(transaction, answer, now);
-  await insertAttempt(transaction, { ...answer, ...change }, now);
+  await insertAttempt(transaction, answer, now);
+  await updateMastery(transaction, answer, now);
   await incrementDailyCount(transaction, now);
   await incrementConfusionCount(transaction, answer);
-  return change;
 }

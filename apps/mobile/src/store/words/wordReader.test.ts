@@ -30,6 +30,15 @@ describe('searchWords', () => {
     ['eat', ['to eat', 'meat, beef']],
     ['thank', ['thank you', 'way']],
     ["'", []],
+    ['?!…', []],
+    ['thank  you!', ['thank you']],
+    ['beef meat', ['meat, beef']],
+    ['sawatdi!', ['hello']],
+    ['ร้าน อาหาร', ['restaurant']],
+    ['“ข้าว”', ['rice']],
+    ['อาหาร rest', ['restaurant']],
+    ['khao ข่าว', ['news']],
+    ['ข้าว water', []],
   ])('finds %p with the best match first', async (query, expectedMeanings) => {
     expect(await searchMeanings(query)).toEqual(expectedMeanings);
   });
@@ -37,6 +46,42 @@ describe('searchWords', () => {
   test.each(['%', '_', '\\', "'; --"])('treats %p as plain text', async query => {
     await repository.words.createWord(buildWordInput({ meaning: `a${query}b` }));
     expect(await searchMeanings(query)).toEqual([`a${query}b`]);
+  });
+
+  test.each([
+    ['don’t', { meaning: "don't" }],
+    ['dont', { meaning: 'don’t' }],
+    ['ice-cream', { meaning: 'ice cream' }],
+    ['stir fry', { meaning: 'to stir-fry' }],
+    ['cafe', { meaning: 'café' }],
+    ['จริงๆ', { thai: 'จริง ๆ', meaning: 'really' }],
+    ['ช้าง', { meaning: 'classifier for ช้าง' }],
+  ])('%p finds %j', async (query, fields) => {
+    await repository.words.createWord(buildWordInput(fields));
+    expect(await searchMeanings(query)).toEqual([fields.meaning]);
+  });
+
+  test('ranks a meaning, a sense, a whole term, a prefix and a substring in that order', async () => {
+    const meanings = ['beside', 'sideways', 'right (side)', 'edge; side?', 'side'];
+    await importWords(
+      repository,
+      meanings.map(meaning => buildFileWord('ข้าง', meaning)),
+    );
+    expect(await searchMeanings('side')).toEqual([
+      'side',
+      'edge; side?',
+      'right (side)',
+      'sideways',
+      'beside',
+    ]);
+  });
+
+  test.each(['a', 'a ', 'ก'])('finds nothing for %p repeated 100,000 times', async text => {
+    expect(await searchMeanings(text.repeat(100_000))).toEqual([]);
+  });
+
+  test('accepts a query of 150 terms', async () => {
+    expect(await searchMeanings('y '.repeat(150))).toEqual(['thank you']);
   });
 
   test('ignores case outside ASCII', async () => {
@@ -101,11 +146,6 @@ test('getCommonWordsBySpelling ignores own words', async () => {
   await repository.words.createWord(buildWordInput());
   const words = await repository.words.getCommonWordsBySpelling(['กิน', 'แมว', 'ข้าว']);
   expect(getIds(words)).toEqual(['eat', 'rice']);
-});
-
-test('getCommonWordsContaining returns the best-ranked words up to the limit', async () => {
-  const words = await repository.words.getCommonWordsContaining('ว', 2);
-  expect(getIds(words)).toEqual(['hello', 'rice']);
 });
 
 test('getIdsWithSharedMeaning returns the requested words that have a synonym', async () => {

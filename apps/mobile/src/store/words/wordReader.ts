@@ -41,14 +41,6 @@ export function createWordReader(context: StoreContext): WordReader {
         'words.rank_index = (SELECT min(rank_index) FROM words WHERE thai = requested.value)',
       ),
 
-    getCommonWordsContaining: (text, limit) =>
-      queryWords(
-        context,
-        `SELECT ${WORD_COLUMNS} FROM words
-         WHERE rank_index IS NOT NULL AND instr(thai, ?) ORDER BY rank_index LIMIT ?`,
-        [text, limit],
-      ),
-
     async getIdsWithSharedMeaning(wordIds) {
       const rows = await context.connection.execute<{ id: string }>(
         `WITH requested AS (

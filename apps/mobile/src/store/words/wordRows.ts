@@ -1,6 +1,6 @@
 import { toComparisonKey } from '@akson/collection-format';
-import { toRomanizationSearchKey } from '@akson/thai';
 import chunk from 'lodash/chunk';
+import { buildSearchKeys } from '../../domain/words/searchKeys';
 import type { Word } from '../../domain/words/types';
 import type { SqlExecutor, SqlValue } from '../../services/types';
 import type { AudioFiles } from '../files/audioFiles';
@@ -38,20 +38,23 @@ export async function upsertWords(
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
     const rowsWithKeys = batch.map(row => ({
       ...row,
-      romanizationKey: toRomanizationSearchKey(row.romanization ?? ''),
+      ...buildSearchKeys(row),
       meaningKey: toComparisonKey(row.meaning),
     }));
     // SQLite's grammar needs a WHERE clause between a SELECT and ON CONFLICT.
     await transaction.execute(
-      `INSERT INTO words (id, thai, romanization, meaning, romanization_key, meaning_key, source,
-         rank_index, audio_path, audio_source, created_at, updated_at)
+      `INSERT INTO words (id, thai, romanization, meaning, meaning_key, meaning_search_key,
+         romanization_search_key, source, rank_index, audio_path, audio_source, created_at,
+         updated_at)
        SELECT value ->> 'id', value ->> 'thai', value ->> 'romanization', value ->> 'meaning',
-         value ->> 'romanizationKey', value ->> 'meaningKey', value ->> 'source',
-         value ->> 'rankIndex', value ->> 'audioPath', value ->> 'audioSource', ?2, ?2
+         value ->> 'meaningKey', value ->> 'meaningSearchKey', value ->> 'romanizationSearchKey',
+         value ->> 'source', value ->> 'rankIndex', value ->> 'audioPath', value ->> 'audioSource',
+         ?2, ?2
        FROM json_each(?1) WHERE TRUE
        ON CONFLICT (id) DO UPDATE SET
          thai = excluded.thai, romanization = excluded.romanization, meaning = excluded.meaning,
-         romanization_key = excluded.romanization_key, meaning_key = excluded.meaning_key,
+         meaning_key = excluded.meaning_key, meaning_search_key = excluded.meaning_search_key,
+         romanization_search_key = excluded.romanization_search_key,
          source = excluded.source, rank_index = excluded.rank_index,
          audio_path = excluded.audio_path, audio_source = excluded.audio_source, updated_at = ?2`,
       [JSON.stringify(rowsWithKeys), now.getTime()],
