@@ -88,7 +88,7 @@ export const DIGIT_DEFINITIONS: CharacterDefinition[] = [
     name: 'bpɛ̀ɛt',
     romanization: 'bpɛ̀ɛt',
     meaning: 'eight',
-    soundHint: 'Like a long “pat”, with a low tone',
+    soundHint: 'Like a long “spat” with no s, and a low tone',
     memoryAid: 'A skater’s figure of eight: a loop, a wobble, then off to the right.',
   },
   {

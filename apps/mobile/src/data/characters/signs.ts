@@ -49,8 +49,8 @@ export const SIGNS: Sign[] = [
   {
     codePoint: 'ๅ',
     glyph: 'ๅ',
-    thaiName: 'ลากข้าง',
-    name: 'lâak-kâang',
+    thaiName: 'ลากข้างยาว',
+    name: 'lâak-kâang-yaao',
     meaning: 'lengthener',
     soundHint: 'Makes ฤ or ฦ long',
     memoryAid: null,

@@ -28,7 +28,7 @@ export const VOWEL_DEFINITIONS: CharacterDefinition[] = [
     meaning: 'long a',
     vowelLength: 'long',
     soundHint: '“a” as in father',
-    memoryAid: 'A walking stick after the letter. Lean on it and sigh “aah”.',
+    memoryAid: 'A walking stick follows the consonant, shown as ◌. Lean on it and sigh “aah”.',
   },
   {
     id: 'sara_i',
@@ -124,7 +124,7 @@ export const VOWEL_DEFINITIONS: CharacterDefinition[] = [
     romanization: 'ee',
     meaning: 'long e',
     vowelLength: 'long',
-    soundHint: '“ay” as in day, held with no glide',
+    soundHint: '“ay” as in day, held steady with no y',
     memoryAid: 'One straight cane stands before the letter: “ay” for cane.',
   },
   {
@@ -149,7 +149,7 @@ export const VOWEL_DEFINITIONS: CharacterDefinition[] = [
     romanization: 'ɛɛ',
     meaning: 'long ɛ',
     vowelLength: 'long',
-    soundHint: '“air” as in pair, with the mouth wide',
+    soundHint: '“air” as in pair, mouth wide and with no r',
     memoryAid: 'A pair of canes before the letter: “air” for pair.',
   },
   {
@@ -162,7 +162,7 @@ export const VOWEL_DEFINITIONS: CharacterDefinition[] = [
     meaning: 'short o',
     vowelLength: 'short',
     closedForm: { glyph: null, exampleWord: 'คน' },
-    soundHint: '“o” as in go, cut short with no glide',
+    soundHint: '“o” as in go, cut short with no w',
     memoryAid: 'The pole โ◌ goes in front, and two curls cut its sound short.',
   },
   {
@@ -174,7 +174,7 @@ export const VOWEL_DEFINITIONS: CharacterDefinition[] = [
     romanization: 'oo',
     meaning: 'long o',
     vowelLength: 'long',
-    soundHint: '“o” as in go, held with no glide',
+    soundHint: '“o” as in go, held steady with no w',
     memoryAid: 'A tall pole with a flag blowing over the letter: “o” for pole.',
   },
   {
@@ -224,7 +224,7 @@ export const VOWEL_DEFINITIONS: CharacterDefinition[] = [
     meaning: 'long ə',
     vowelLength: 'long',
     closedForm: { glyph: 'เ◌ิ◌', exampleWord: 'เดิน' },
-    soundHint: '“er” as in her',
+    soundHint: '“er” as in her, with no r',
     memoryAid: 'Stuck between a cane and an open mouth, the letter hesitates: “er…”',
   },
   {
@@ -334,7 +334,7 @@ export const VOWEL_DEFINITIONS: CharacterDefinition[] = [
     meaning: 'the usual ai',
     vowelLength: 'short',
     soundHint: '“ai” as in Thai',
-    memoryAid: 'A zigzag of lightning strikes its top: “i” for lightning.',
+    memoryAid: 'A zigzag of lightning strikes its top from the sky: “ai” for sky.',
   },
   {
     id: 'sara_ao',

@@ -96,6 +96,10 @@ describe('getConcept', () => {
 
   const checks = CONCEPTS.map(({ check }) => check);
 
+  test('each check explanation has under 90 characters, to fit two lines of feedback', () => {
+    expect(checks.filter(({ explanation }) => explanation.length >= 90)).toEqual([]);
+  });
+
   test.each(checks.filter(({ question }) => question === 'How is this word read?'))(
     'the answer for $thai is its romanization',
     ({ thai, choices, answerIndex }) => {

@@ -108,7 +108,7 @@ export const ROMANIZATION_KEY: RomanizationSection[] = [
       createEntry('eeo', '“ay” sliding into “oo”', 'เลว', 'leeo'),
       createEntry('ɛo', '“a” as in cat, sliding into “oo”', 'แถว', 'tɛ̌o'),
       createEntry('ɛɛo', '“air” sliding into “oo”', 'แมว', 'mɛɛo'),
-      createEntry('iao', '“eo” as in Leo', 'เดียว', 'diao'),
+      createEntry('iao', '“ee”, “a” and “oo” in one slide', 'เดียว', 'diao'),
       createEntry('iu', '“ee” sliding into “oo”', 'หิว', 'hǐu'),
     ],
   },

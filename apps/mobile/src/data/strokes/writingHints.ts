@@ -9,9 +9,10 @@ const STROKE_COUNT_WORDS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven
 
 const HEAD_POSITIONS: PhraseTable = {
   'ข ฃ ฆ ช ซ ฑ ท น บ ป พ ฟ ม ย ษ ห ฬ ฯ ๆ ๚ ◌ู ◌้': 'at the top left',
-  'ค ฅ ฌ ญ ฒ ณ ด ต ถ ผ ฝ ฤ ศ อ ฮ': 'inside the letter',
-  'ฎ ฏ ภ ฦ': 'outside the letter',
-  'จ ฉ ฐ': 'halfway up on the left',
+  'ค ฅ ด ต ถ ผ ฝ ฤ ศ อ': 'inside the letter',
+  'ภ ฦ': 'outside the letter',
+  'ฌ ญ ฎ ฏ ณ': 'on the left leg',
+  'จ ฉ ฐ ฒ ฮ': 'halfway up on the left',
   'ล ส ◌๊ ◌์ ๓ ๖ ๗ ๙': 'at the bottom left',
   'ร ว เ แ โ ใ ไ': 'at the bottom',
   'ง ◌ุ': 'at the top',
@@ -55,7 +56,7 @@ function findPhrase(table: PhraseTable, codePoint: string): string | undefined {
 
 function describeStart({ codePoint, firstLoop }: TemplatePart): string | undefined {
   return firstLoop
-    ? `Start at the head, ${findPhrase(HEAD_POSITIONS, codePoint)}, and circle ${firstLoop}.`
+    ? `Start at the head, the loop ${findPhrase(HEAD_POSITIONS, codePoint)}, and circle ${firstLoop}.`
     : findPhrase(HEADLESS_STARTS, codePoint);
 }
 

@@ -5,7 +5,7 @@ export const CONSONANT_CONCEPTS: Concept[] = [
     id: 'glide-finals',
     title: 'ย and ว at the end',
     explanation:
-      'At the start of a syllable, ย is y and ว is w. At the end they melt into the vowel: ย becomes i, and ว becomes o or u.',
+      'At the start of a syllable, ย is y and ว is w. At the end the vowel slides into them: ย becomes i, and ว becomes o or u. These two endings are called glides.',
     examples: [
       { thai: 'ดาว', romanization: 'daao', note: 'star: like a long “Dow”' },
       { thai: 'ลาย', romanization: 'laai', note: 'pattern: like a long “lie”' },
@@ -22,7 +22,7 @@ export const CONSONANT_CONCEPTS: Concept[] = [
     id: 'final-sounds',
     title: 'Only eight last sounds',
     explanation:
-      'A Thai syllable can end in only eight consonant sounds: k, t, p, m, n, ng and the two glides. So at the end ก is k, ด, จ, ท and ส are t, บ is p, and ร and ล are n. Shape your mouth for a last k, t or p, but let no air out.',
+      'A Thai syllable can end in only eight consonant sounds: k, t, p, m, n, ng and the two glides. So at the end ก, ข and ค are k; ด, ต, จ, ท and ส are t; บ and ป are p; ร and ล are n. Shape your mouth for a last k, t or p, but let no air out.',
     examples: [
       { thai: 'บาท', romanization: 'bàat', note: 'baht: ท ends as t' },
       { thai: 'สิบ', romanization: 'sìp', note: 'ten: บ ends as p' },
@@ -40,7 +40,7 @@ export const CONSONANT_CONCEPTS: Concept[] = [
     id: 'clusters',
     title: 'Two consonants together',
     explanation:
-      'ร, ล or ว can follow certain consonants with no vowel in between. Run the two together, as in “grow” or “play”. The first letter’s class sets the tone, though marks sit on the second.',
+      'ร, ล or ว can follow certain consonants with no vowel in between. Run the two together, as in “grow” or “play”. The first letter’s class sets the tone, though a tone mark sits on the second.',
     examples: [
       { thai: 'ปลา', romanization: 'bplaa', note: 'fish: ป runs into ล' },
       { thai: 'ครู', romanization: 'kruu', note: 'teacher: ค runs into ร' },
@@ -58,7 +58,7 @@ export const CONSONANT_CONCEPTS: Concept[] = [
     id: 'borrowed-letters',
     title: 'Why so many letters?',
     explanation:
-      'Thai borrowed many words from Sanskrit and Pali, and kept their spelling. Letters that once sounded different now sound alike: ศ and ษ are like ส, ณ is like น, and ภ is like พ. ญ starts a syllable as y, but ends one as n.',
+      'Thai borrowed many words from Sanskrit and Pali, two ancient Indian languages, and kept their spelling. Letters that once sounded different now sound alike: ศ and ษ are like ส, ณ is like น, and ภ is like พ. ญ starts a syllable as y, but ends one as n.',
     examples: [
       { thai: 'ภาษา', romanization: 'paa-sǎa', note: 'language: ภ is p, and ษ is s' },
       { thai: 'หญิง', romanization: 'yǐng', note: 'woman: a silent ห can lead ญ too' },
@@ -100,7 +100,7 @@ export const CONSONANT_CONCEPTS: Concept[] = [
       { thai: 'สุขภาพ', romanization: 'sùk-kà-pâap', note: 'health: ข is k, then kà' },
     ],
     check: {
-      question: 'This word is said “dtúk-gà-dtaa”. Which letter is read twice?',
+      question: 'In “dtúk-gà-dtaa”, which letter both ends and starts a syllable?',
       thai: 'ตุ๊กตา',
       choices: ['ต', 'ก'],
       answerIndex: 1,
@@ -111,10 +111,10 @@ export const CONSONANT_CONCEPTS: Concept[] = [
     id: 'double-ro',
     title: 'Double ร is a vowel',
     explanation:
-      'After a consonant, รร is read as a short a. If no last consonant follows, it is read as an.',
+      'After a consonant, รร is read as a short “a”. If no last consonant follows, it is read as “an”.',
     examples: [
-      { thai: 'ธรรม', romanization: 'tam', note: 'the Buddha’s teaching: รร is a' },
-      { thai: 'บรรยาย', romanization: 'ban-yaai', note: 'to describe: รร is an' },
+      { thai: 'ธรรม', romanization: 'tam', note: 'the Buddha’s teaching: รร is “a”' },
+      { thai: 'บรรยาย', romanization: 'ban-yaai', note: 'to describe: รร is “an”' },
     ],
     check: {
       question: 'How is this word read?',
@@ -146,7 +146,7 @@ export const CONSONANT_CONCEPTS: Concept[] = [
     id: 'obsolete-letters',
     title: 'Two letters with no words',
     explanation:
-      'ฃ and ฅ fell out of use more than a century ago, and ข and ค took over their words. They still count among the 44 consonants, and children still recite them.',
+      'ฃ and ฅ fell out of use about a century ago, and ข and ค took over their words. They still count among the 44 consonants, and children still recite them.',
     examples: [
       { thai: 'ขวด', romanization: 'kùuat', note: 'bottle: it names ฃ, but is spelt with ข' },
       { thai: 'คน', romanization: 'kon', note: 'person: it names ฅ, but is spelt with ค' },

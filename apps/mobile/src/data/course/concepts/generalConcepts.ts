@@ -5,7 +5,7 @@ export const GENERAL_CONCEPTS: Concept[] = [
     id: 'romanization',
     title: 'Thai sounds in Latin letters',
     explanation:
-      'Each Thai word comes with Latin letters that show how to say it. A doubled vowel is held longer. An accent shows the pitch, or tone: à is low, â falling, á high, ǎ rising, and plain a is mid.',
+      'Each word’s romanisation shows how to say it. A doubled vowel is held longer. An accent shows the pitch, or tone: à is low, â falling, á high, ǎ rising, and plain a is mid. A different tone makes a different word.',
     examples: [
       { thai: 'นา', romanization: 'naa', note: 'rice field: a level, middle pitch' },
       { thai: 'น้า', romanization: 'náa', note: 'aunt: a high pitch' },

@@ -5,7 +5,7 @@ export const TONE_CONCEPTS: Concept[] = [
     id: 'classes',
     title: 'Every consonant has a class',
     explanation:
-      'Each consonant is low, mid or high class, and the first consonant of a syllable sets its tone. Your words so far began with low or mid letters, and had the mid tone. With a high-class letter, such as ข, ส or ห, the same kind of word rises like a question.',
+      'Each consonant is low, mid or high class. These are just names, not tones, but a syllable’s first consonant helps to set its tone. Your words so far were low or mid class, with the mid tone. With high-class ข, ส or ห, such a word has the rising tone.',
     examples: [
       { thai: 'คอ', romanization: 'kɔɔ', note: 'neck: low class, mid tone' },
       { thai: 'ขอ', romanization: 'kɔ̌ɔ', note: 'to ask for: high class, rising tone' },
@@ -60,22 +60,22 @@ export const TONE_CONCEPTS: Concept[] = [
     explanation:
       'A syllable is live if you can hold its last sound: a long vowel, m, n, ng or a glide. It is dead if it stops on k, t, p or a short vowel. With no tone mark, a dead syllable that starts with a mid-class or high-class letter has the low tone.',
     examples: [
-      { thai: 'จาน', romanization: 'jaan', note: 'plate: live, so mid tone' },
-      { thai: 'จาก', romanization: 'jàak', note: 'from: dead, so low tone' },
+      { thai: 'จาน', romanization: 'jaan', note: 'plate: mid class and live, mid tone' },
+      { thai: 'จาก', romanization: 'jàak', note: 'from: mid class and dead, low tone' },
     ],
     check: {
       question: 'Which tone does this word have?',
       thai: 'สุด',
       choices: ['Low', 'Mid', 'Rising'],
       answerIndex: 0,
-      explanation: 'ส is high class and the syllable stops on t, so it is low: sùt, “end”.',
+      explanation: 'A dead syllable with high-class ส has the low tone: sùt, “end”.',
     },
   },
   {
     id: 'low-class-dead',
     title: 'Dead syllables in the low class',
     explanation:
-      'When a dead syllable starts with a low-class letter, look at the vowel. A short vowel gives the high tone. A long one has time to drop, and gives the falling tone.',
+      'When a dead syllable has no tone mark and starts with a low-class letter, look at the vowel. A short vowel gives the high tone. A long one has time to drop, and gives the falling tone.',
     examples: [
       { thai: 'รัก', romanization: 'rák', note: 'to love: short vowel, high' },
       { thai: 'มาก', romanization: 'mâak', note: 'very: long vowel, falling' },
@@ -85,14 +85,14 @@ export const TONE_CONCEPTS: Concept[] = [
       thai: 'ลูก',
       choices: ['Low', 'Falling', 'High'],
       answerIndex: 1,
-      explanation: 'ล is low class, and the syllable is dead with a long vowel: lûuk, “child”.',
+      explanation: 'Low class, dead and long, so the tone falls: lûuk, “child”.',
     },
   },
   {
     id: 'leading-ho',
     title: 'A silent ห in front',
     explanation:
-      'Directly before ง, น, ม, ย, ร, ล or ว, the letter ห is usually silent. It is there to lend its high class, so the syllable follows the high-class tone rules.',
+      'Directly before ง, น, ม, ย, ร, ล or ว, the letter ห is usually silent. It is there to lend its high class, so the syllable follows the high-class tone rules. A tone mark sits on the second letter.',
     examples: [
       { thai: 'มา', romanization: 'maa', note: 'to come: low class, mid tone' },
       { thai: 'หมา', romanization: 'mǎa', note: 'dog: high class, rising tone' },
@@ -120,7 +120,7 @@ export const TONE_CONCEPTS: Concept[] = [
       thai: 'อยาก',
       choices: ['Low', 'Falling', 'Rising'],
       answerIndex: 0,
-      explanation: 'อ makes this dead syllable mid class, so it is low: yàak, “to want”.',
+      explanation: 'อ makes this dead syllable mid class, so the tone is low: yàak, “to want”.',
     },
   },
   {
@@ -130,7 +130,11 @@ export const TONE_CONCEPTS: Concept[] = [
       'A high-class or mid-class letter with an unwritten a often passes its class to the next syllable. This happens when that syllable starts with ง, น, ม, ย, ร, ล or ว.',
     examples: [
       { thai: 'ขนม', romanization: 'kà-nǒm', note: 'sweets: high-class ข makes นม rise' },
-      { thai: 'ตลาด', romanization: 'dtà-làat', note: 'market: mid-class ต makes ลาด low' },
+      {
+        thai: 'ตลาด',
+        romanization: 'dtà-làat',
+        note: 'market: mid-class ต gives ลาด the low tone',
+      },
     ],
     check: {
       question: 'Which tone does the last syllable have?',

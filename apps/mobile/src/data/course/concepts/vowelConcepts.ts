@@ -5,7 +5,7 @@ export const VOWEL_CONCEPTS: Concept[] = [
     id: 'vowel-length',
     title: 'Short and long vowels',
     explanation:
-      'Some vowels sit on top of their consonant: say the consonant first, then the vowel. Every vowel is either short or long. Hold a long one for about twice the time, as length can change the meaning.',
+      'Some vowels sit on top of their consonant, shown here as ◌. Say the consonant first, then the vowel. Every vowel is either short or long. Hold a long one for about twice the time, as length can change the meaning.',
     examples: [
       { thai: 'ดี', romanization: 'dii', note: 'good: ◌ี is long' },
       { thai: 'ดิน', romanization: 'din', note: 'soil: ◌ิ is short' },
@@ -22,7 +22,7 @@ export const VOWEL_CONCEPTS: Concept[] = [
     id: 'leading-vowels',
     title: 'Written first, said second',
     explanation:
-      'เ◌ and แ◌ are written before their consonant, but you still say the consonant first. The dotted circle shows where the consonant goes.',
+      'เ◌ and แ◌ are written before their consonant, but you still say the consonant first.',
     examples: [
       { thai: 'แดง', romanization: 'dɛɛng', note: 'red: say ด, then แ◌, then ง' },
       { thai: 'เวลา', romanization: 'wee-laa', note: 'time: two syllables, เว and ลา' },
@@ -73,7 +73,7 @@ export const VOWEL_CONCEPTS: Concept[] = [
     id: 'vowels-with-finals',
     title: 'Vowels with an ending built in',
     explanation:
-      'These four vowels are short, but each ends in m or a glide, so its syllable is live. ไ◌ and ใ◌ sound exactly the same. Only 20 basic words are spelt with ใ◌.',
+      '◌ำ, ไ◌, ใ◌ and เ◌า are short, but each ends in m or a glide, so its syllable is live. ไ◌ and ใ◌ sound exactly the same. Only 20 basic words are spelt with ใ◌.',
     examples: [
       { thai: 'ดำ', romanization: 'dam', note: 'black: ends in m' },
       { thai: 'ใจ', romanization: 'jai', note: 'heart: one of the 20' },
@@ -84,14 +84,14 @@ export const VOWEL_CONCEPTS: Concept[] = [
       thai: 'เบา',
       choices: ['bee-aa', 'bao', 'baa'],
       answerIndex: 1,
-      explanation: 'เ◌า wraps around บ and is read as one vowel, ao. It means “light”.',
+      explanation: 'เ◌า wraps around บ and is read as one vowel, ao. It means “not heavy”.',
     },
   },
   {
     id: 'variable-vowels',
     title: 'Two vowels that change shape',
     explanation:
-      '◌ัว loses its top when a last consonant follows, which leaves ว in the middle. ◌ื cannot end a word, so it adds a silent อ when no consonant follows.',
+      '◌ัว loses its top when a last consonant follows, which leaves ว in the middle. ◌ื cannot end a syllable, so it adds a silent อ when no consonant follows.',
     examples: [
       { thai: 'หัว', romanization: 'hǔua', note: 'head: the full vowel ◌ัว' },
       { thai: 'สวน', romanization: 'sǔuan', note: 'garden: only ว is left' },
@@ -102,17 +102,18 @@ export const VOWEL_CONCEPTS: Concept[] = [
       thai: 'ขวด',
       choices: ['kùuat', 'kwàt', 'kàao'],
       answerIndex: 0,
-      explanation: 'ว between two consonants is the vowel uua. It means “bottle”.',
+      explanation: 'With no other vowel, ว between two consonants is uua. It means “bottle”.',
     },
   },
   {
     id: 'unwritten-o',
     title: 'The vowel you cannot see',
     explanation:
-      'Short o, โ◌ะ, disappears when a last consonant follows it. So if a syllable is just two consonants, say a short o between them.',
+      'Short o, โ◌ะ, disappears when a last consonant follows it. So if two consonants make a syllable with no vowel, say a short o between them. Before a last ร, say ɔɔ instead.',
     examples: [
       { thai: 'คน', romanization: 'kon', note: 'person: ค, o, น' },
       { thai: 'รถ', romanization: 'rót', note: 'car: ร, o, ถ' },
+      { thai: 'พร', romanization: 'pɔɔn', note: 'blessing: พ, ɔɔ, ร' },
     ],
     check: {
       question: 'How is this word read?',
@@ -134,8 +135,8 @@ export const VOWEL_CONCEPTS: Concept[] = [
     check: {
       question: 'How is this word read?',
       thai: 'สบู่',
-      choices: ['sà-bùu', 'sòp-uu', 'sbùu'],
-      answerIndex: 0,
+      choices: ['sòp-uu', 'sà-bùu', 'sbùu'],
+      answerIndex: 1,
       explanation: 'ส has no vowel of its own, so it takes a quick a. It means “soap”.',
     },
   },
@@ -196,7 +197,7 @@ export const VOWEL_CONCEPTS: Concept[] = [
     id: 'short-diphthongs',
     title: 'Three vowels you will rarely meet',
     explanation:
-      'Add ◌ะ to เ◌ีย, เ◌ือ or ◌ัว and the glide stops short, so the syllable is dead. They turn up only in a few sound effects and borrowed words.',
+      'Add ◌ะ to เ◌ีย, เ◌ือ or ◌ัว and the vowel stops short, so the syllable is dead. They turn up only in a few sound effects and borrowed words.',
     examples: [
       { thai: 'ผัวะ', romanization: 'pùa', note: 'whack: the sound of a slap' },
       { thai: 'เกี๊ยะ', romanization: 'gía', note: 'wooden clogs: borrowed from Chinese' },
