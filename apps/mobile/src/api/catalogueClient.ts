@@ -1,10 +1,12 @@
 import { catalogueIndexSchema, type CatalogueEntry } from '@akson/collection-format';
-import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import axios, { isAxiosError, type AxiosProgressEvent, type AxiosRequestConfig } from 'axios';
 import type { ProgressListener } from '../lib/progressReporter';
 import type { CatalogueConfig } from '../services/types';
 
 const INDEX_TIMEOUT_MS = 10_000;
 const PACKAGE_TIMEOUT_MS = 60_000;
+/** Phones cache responses, which would hide a new index and make a retry repeat a bad package. */
+const REQUEST_HEADERS = { 'Cache-Control': 'no-cache' };
 
 export interface DownloadOptions {
   signal?: AbortSignal;
@@ -41,7 +43,12 @@ async function fetchText(
     throw new CatalogueRequestError('insecureUrl', 'The address is not secure (HTTPS)');
   }
   try {
-    return (await axios.get<string>(url, { ...options, responseType: 'text' })).data;
+    const response = await axios.get<string>(url, {
+      ...options,
+      headers: REQUEST_HEADERS,
+      responseType: 'text',
+    });
+    return response.data;
   } catch (error) {
     throw toRequestError(error);
   }
@@ -60,6 +67,14 @@ export async function fetchCatalogueEntries(
   }
 }
 
+/**
+ * Android reports no byte count for a text response. The length of the text so far is a close lower
+ * bound, because a package is mostly base64.
+ */
+function getLoadedByteCount({ loaded, event }: AxiosProgressEvent): number {
+  return Math.max(loaded, event?.target?.response.length ?? 0);
+}
+
 /** Stops the transfer as soon as the body is larger than `entry.sizeBytes`. */
 export async function fetchPackageText(
   config: CatalogueConfig,
@@ -75,9 +90,14 @@ export async function fetchPackageText(
     return await fetchText(config, entry.packageUrl, {
       timeout: PACKAGE_TIMEOUT_MS,
       signal: signal?.aborted ? signal : controller.signal,
-      onDownloadProgress: ({ loaded }) => {
-        isOversized = loaded > entry.sizeBytes;
-        return isOversized ? abortRequest() : onProgress?.(loaded / entry.sizeBytes);
+      onDownloadProgress: event => {
+        const fraction = getLoadedByteCount(event) / entry.sizeBytes;
+        if (fraction > 1) {
+          isOversized = true;
+          abortRequest();
+        } else {
+          onProgress?.(fraction);
+        }
       },
     });
   } catch (error) {
