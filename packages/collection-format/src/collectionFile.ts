@@ -1,16 +1,16 @@
 import * as z from 'zod/mini';
+import { audioSchema, type FileAudio } from './audio';
 import { collectionFieldsSchema, topicSchema, wordFieldsSchema } from './fields';
 
 export const COLLECTION_FORMAT = 'thai-collection';
 export const COLLECTION_FORMAT_VERSION = 1;
 export const COLLECTION_FILE_EXTENSION = '.thaiwords.json';
-export const AUDIO_MIME_TYPE = 'audio/m4a';
 
 export interface CollectionFileWord {
   thai: string;
   romanization: string | null;
   meaning: string;
-  audio: { mime: typeof AUDIO_MIME_TYPE; base64: string } | null;
+  audio: FileAudio | null;
 }
 
 export interface CollectionFile {
@@ -43,7 +43,5 @@ export const envelopeSchema = z.object({
 
 export const fileWordSchema: z.ZodMiniType<CollectionFileWord> = z.extend(wordFieldsSchema, {
   romanization: makeOptional(wordFieldsSchema.shape.romanization),
-  audio: makeOptional(
-    z.object({ mime: z.literal(AUDIO_MIME_TYPE), base64: z.base64().check(z.minLength(1)) }),
-  ),
+  audio: makeOptional(audioSchema),
 });

@@ -8,7 +8,7 @@ const FIELD_LABELS: Record<string, string> = {
   meaning: 'meaning',
 };
 
-const STRUCTURE_PREDICATES: Record<string, string> = {
+const REASON_PHRASE_BY_PATH: Record<string, string> = {
   '': 'has no Thai text or meaning',
   words: 'has no list of words',
   audio: 'has damaged audio',
@@ -19,11 +19,11 @@ const STRUCTURE_PREDICATES: Record<string, string> = {
 /** Returns the end of a sentence whose subject is "Word 12" or "The collection". */
 export function describeIssue(issue: z.core.$ZodIssue): string {
   const path = issue.path.join('.');
-  if (path in STRUCTURE_PREDICATES) {
-    return STRUCTURE_PREDICATES[path];
+  if (path in REASON_PHRASE_BY_PATH) {
+    return REASON_PHRASE_BY_PATH[path];
   }
   if (issue.code === 'custom') {
-    return issue.params?.predicate;
+    return issue.params?.reasonPhrase;
   }
   const isMissing = issue.input === undefined || issue.input === null;
   return isMissing

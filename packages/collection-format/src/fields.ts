@@ -9,17 +9,19 @@ import {
 
 /** SQLite bindings truncate text at U+0000, and UTF-8 cannot encode an unpaired surrogate. */
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+/** Anything but whitespace, control characters and format characters such as U+200B. */
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u;
 
 /**
- * `message` appears under a form field. `predicate` completes a sentence about a file, whose
+ * `message` appears under a form field. `reasonPhrase` completes a sentence about a file, whose
  * subject is "Word 12" or "The collection".
  */
 function createRule(
   isValid: (text: string) => boolean,
   message: string,
-  predicate: string,
+  reasonPhrase: string,
 ): z.core.$ZodCheck<string> {
-  return z.refine<string>(isValid, { error: message, params: { predicate }, abort: true });
+  return z.refine<string>(isValid, { error: message, params: { reasonPhrase }, abort: true });
 }
 
 function hasAtMostCodePoints(text: string, maxLength: number): boolean {
@@ -44,8 +46,12 @@ function createTextRules(label: string, maxLength: number): z.core.$ZodCheck<str
   ];
 }
 
-function isPresent(text: string): boolean {
-  return text !== '';
+function hasVisibleCharacter(text: string): boolean {
+  return VISIBLE_CHARACTER.test(text);
+}
+
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
 }
 
 /** The rules for a word, shared by the editor's form, the repository and the file parser. */
@@ -54,7 +60,7 @@ export const wordFieldsSchema = z.object({
     .string()
     .check(
       z.overwrite(normalizeThaiText),
-      createRule(isPresent, 'Enter the Thai text', 'has no Thai text'),
+      createRule(hasVisibleCharacter, 'Enter the Thai text', 'has no Thai text'),
       createRule(isThaiText, 'Use Thai script only', 'is not written in Thai script only'),
       ...createTextRules('Thai text', MAX_THAI_LENGTH),
     ),
@@ -65,7 +71,7 @@ export const wordFieldsSchema = z.object({
     .string()
     .check(
       z.trim(),
-      createRule(isPresent, 'Enter a meaning', 'has no meaning'),
+      createRule(hasVisibleCharacter, 'Enter a meaning', 'has no meaning'),
       ...createTextRules('a meaning', MAX_MEANING_LENGTH),
     ),
 });
@@ -76,8 +82,8 @@ export const collectionFieldsSchema = z.object({
   name: z
     .string()
     .check(
-      z.trim(),
-      createRule(isPresent, 'Enter a name', 'has no name'),
+      z.overwrite(collapseWhitespace),
+      createRule(hasVisibleCharacter, 'Enter a name', 'has no name'),
       ...createTextRules('a name', MAX_COLLECTION_NAME_LENGTH),
     ),
 });
@@ -86,4 +92,7 @@ export type CollectionFields = z.infer<typeof collectionFieldsSchema>;
 
 export const topicSchema = z
   .string()
-  .check(z.trim(), ...createTextRules('a topic', MAX_COLLECTION_NAME_LENGTH));
+  .check(
+    z.overwrite(collapseWhitespace),
+    ...createTextRules('a topic', MAX_COLLECTION_NAME_LENGTH),
+  );

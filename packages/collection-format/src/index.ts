@@ -1,6 +1,6 @@
+export { AUDIO_MIME_TYPE } from './audio';
 export { catalogueIndexSchema, type CatalogueEntry, type CatalogueIndex } from './catalogueIndex';
 export {
-  AUDIO_MIME_TYPE,
   COLLECTION_FILE_EXTENSION,
   COLLECTION_FORMAT,
   COLLECTION_FORMAT_VERSION,
@@ -20,4 +20,4 @@ export {
   parseCollectionFile,
   parseCollectionFileInSteps,
 } from './parseCollectionFile';
-export { toComparisonKey, toWordKey } from './wordKey';
+export { getThaiFromWordKey, toComparisonKey, toWordKey } from './wordKey';

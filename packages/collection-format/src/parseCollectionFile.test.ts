@@ -33,6 +33,32 @@ test.each([
   expect(parseCollectionFile(text)).toStrictEqual(FILE);
 });
 
+function parseAudio(overrides: object): unknown {
+  const words = [{ ...WORD, audio: { ...AUDIO, ...overrides } }];
+  return parseCollectionFile(buildText({ words })).words[0].audio;
+}
+
+test.each(['audio/x-m4a', 'audio/mp4', 'AUDIO/M4A', 'audio/mp4; codecs="mp4a.40.2"'])(
+  'reads the type %s as audio/m4a',
+  mime => {
+    expect(parseAudio({ mime })).toEqual(AUDIO);
+  },
+);
+
+test.each([
+  ['wrapped', '+/+/\r\nAA==\n'],
+  ['unpadded', '+/+/AA'],
+  ['URL-safe', '-_-_AA=='],
+  ['data URL', 'data:audio/x-m4a;base64,+/+/AA=='],
+])('reads %s base64 as standard base64', (_, base64) => {
+  expect(parseAudio({ base64 })).toEqual({ mime: 'audio/m4a', base64: '+/+/AA==' });
+});
+
+test('puts the name and the topic on one line each', () => {
+  const text = buildText({ name: 'Street\r\n\r\nfood', topic: 'Daily\tlife' });
+  expect(parseCollectionFile(text)).toMatchObject({ name: 'Street food', topic: 'Daily life' });
+});
+
 test.each([undefined, null, ' '])('reads an optional text of %p as null', value => {
   const text = buildText({
     topic: value,
@@ -65,13 +91,14 @@ test.each([
   ['The file has no valid version number', buildText({ version: '1' })],
   ['The file has no valid version number', buildText({ version: undefined })],
   ['The collection has no name', buildText({ name: undefined })],
+  ['The collection has no name', buildText({ name: '\u200B\u202E' })],
   ['The collection has no list of words', buildText({ words: {} })],
   ['The collection has no list of words', buildText({ words: undefined })],
   ['The collection has something other than text as its topic', buildText({ topic: 3 })],
   ['A collection file can hold up to 2,000 words', buildText({ words: buildWords(2001) })],
   ['Word 2 has no Thai text or meaning', buildText({ words: [WORD, null] })],
   ['Word 2 has no meaning', buildWordText({ meaning: undefined })],
-  ['Word 2 has no meaning', buildWordText({ meaning: ' ' })],
+  ['Word 2 has no meaning', buildWordText({ meaning: ' \u200B' })],
   ['Word 2 has something other than text as its meaning', buildWordText({ meaning: 7 })],
   ['Word 2 is not written in Thai script only', buildWordText({ thai: 'maeo' })],
   ['Word 2 has Thai text longer than 60 characters', buildWordText({ thai: 'ก'.repeat(61) })],

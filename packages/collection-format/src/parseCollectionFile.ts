@@ -61,10 +61,11 @@ function assertSupportedFormat(value: unknown): void {
   }
 }
 
-function parsePart<Value>(schema: z.ZodMiniType<Value>, value: unknown, subject: string): Value {
+/** `label` names `value` in the error's reason. */
+function parseValue<Value>(schema: z.ZodMiniType<Value>, value: unknown, label: string): Value {
   const result = schema.safeParse(value, { reportInput: true });
   if (!result.success) {
-    throw new InvalidCollectionFileError(`${subject} ${describeIssue(result.error.issues[0])}`);
+    throw new InvalidCollectionFileError(`${label} ${describeIssue(result.error.issues[0])}`);
   }
   return result.data;
 }
@@ -84,14 +85,14 @@ function mergeRepeatedWord(
 export function* parseCollectionFileInSteps(text: string): Generator<number, CollectionFile> {
   const value = parseJson(text);
   assertSupportedFormat(value);
-  const { name, topic, words } = parsePart(envelopeSchema, value, 'The collection');
+  const { name, topic, words } = parseValue(envelopeSchema, value, 'The collection');
   if (words.length > MAX_WORD_COUNT) {
     throw new InvalidCollectionFileError(WORD_COUNT_LIMIT_MESSAGE);
   }
 
   const wordsByKey = new Map<string, CollectionFileWord>();
   for (const [index, rawWord] of words.entries()) {
-    const word = parsePart(fileWordSchema, rawWord, `Word ${index + 1}`);
+    const word = parseValue(fileWordSchema, rawWord, `Word ${index + 1}`);
     const key = toWordKey(word);
     const firstOccurrence = wordsByKey.get(key);
     wordsByKey.set(key, firstOccurrence ? mergeRepeatedWord(firstOccurrence, word) : word);

@@ -85,10 +85,12 @@ describe('installCatalogueEntry', () => {
     expect([listClipContents(store), store.files.size]).toEqual([['meow', 'woof'], 2]);
   });
 
-  test('reports the download and then the import', async () => {
-    const fractions = new Set<number>();
-    await installCatalogueEntry(store, entry, { onProgress: fraction => fractions.add(fraction) });
-    expect([...fractions]).toEqual([0.8, 0.9, 1]);
+  test('reports the download, the write, the validation and the import in turn', async () => {
+    const percentages = new Set<number>();
+    await installCatalogueEntry(store, entry, {
+      onProgress: fraction => percentages.add(Math.round(fraction * 100)),
+    });
+    expect([...percentages]).toEqual([70, 75, 78, 79, 80, 90, 100]);
   });
 
   test('the list shows the installed version beside a newer one', async () => {

@@ -10,12 +10,14 @@ import { scaleProgress } from '../lib/progressReporter';
 import type { CachedCatalogueEntry } from '../store/types';
 import { discardTemporaryFile } from './discardTemporaryFile';
 import { readCollectionFile } from './readCollectionFile';
-import { createTextWriter } from './textFiles';
+import { writeTextFile } from './textFiles';
 import { toTransferError, TransferError } from './transferError';
 import type { TransferContext } from './types';
 
-/** The progress fraction at which the download ends and the import starts. */
-const DOWNLOAD_SHARE = 0.8;
+// The progress fraction at which each phase ends. The import takes the rest.
+const DOWNLOAD_END_FRACTION = 0.7;
+const WRITE_END_FRACTION = 0.75;
+const VALIDATION_END_FRACTION = 0.8;
 
 function throwIfCanceled(signal?: AbortSignal): void {
   if (signal?.aborted) {
@@ -42,18 +44,35 @@ export async function refreshCatalogue(
 }
 
 async function downloadPackage(
-  { repository, services }: TransferContext,
+  { services }: TransferContext,
+  entry: CatalogueEntry,
+  path: string,
+  { signal, onProgress }: DownloadOptions,
+): Promise<void> {
+  const text = await fetchPackageText(services.catalogue, entry, {
+    signal,
+    onProgress: scaleProgress(onProgress, 0, DOWNLOAD_END_FRACTION),
+  });
+  const onWriteProgress = scaleProgress(onProgress, DOWNLOAD_END_FRACTION, WRITE_END_FRACTION);
+  await writeTextFile(services.fileSystem, path, text, onWriteProgress);
+}
+
+/** Downloads the package to a temporary file, and validates that file against `entry`. */
+async function loadPackage(
+  context: TransferContext,
   entry: CatalogueEntry,
   options: DownloadOptions,
 ): Promise<CollectionFile> {
-  const { fileSystem } = services;
-  const text = await fetchPackageText(services.catalogue, entry, options);
-  const path = await repository.files.createTemporaryPath('download.json');
+  const { fileSystem } = context.services;
+  const path = await context.repository.files.createTemporaryPath('download.json');
   try {
-    const writer = await createTextWriter(fileSystem, path);
-    await writer.writeText(text);
-    await writer.flushBuffer();
-    const file = await readCollectionFile(fileSystem, path);
+    await downloadPackage(context, entry, path, options);
+    const onProgress = scaleProgress(
+      options.onProgress,
+      WRITE_END_FRACTION,
+      VALIDATION_END_FRACTION,
+    );
+    const file = await readCollectionFile(fileSystem, path, onProgress);
     const sizeBytes = await fileSystem.getFileSize(path);
     if (sizeBytes !== entry.sizeBytes || file.words.length !== entry.wordCount) {
       throw createMismatchError();
@@ -73,10 +92,9 @@ export async function installCatalogueEntry(
   entry: CatalogueEntry,
   { signal, onProgress }: DownloadOptions = {},
 ): Promise<Collection> {
-  const onDownloadProgress = scaleProgress(onProgress, 0, DOWNLOAD_SHARE);
-  const onImportProgress = scaleProgress(onProgress, DOWNLOAD_SHARE, 1);
+  const onImportProgress = scaleProgress(onProgress, VALIDATION_END_FRACTION, 1);
   try {
-    const file = await downloadPackage(context, entry, { signal, onProgress: onDownloadProgress });
+    const file = await loadPackage(context, entry, { signal, onProgress });
     return await context.repository.imports.importFile(
       file,
       { kind: 'catalogue', entry },

@@ -122,7 +122,7 @@ test('any valid text and audio survive storage, export and import unchanged', as
   const generateText = (maxLength: number) =>
     fc
       .string({ unit: anyCharacter, maxLength, size: 'max' })
-      .filter(text => text.trim() !== '' && !text.includes('\0'));
+      .filter(text => wordFieldsSchema.shape.meaning.safeParse(text).success);
   const word = fc
     .record({
       thai: fc.string({

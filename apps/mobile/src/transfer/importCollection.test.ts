@@ -36,6 +36,15 @@ test('the preview counts words, audio and duplicates, and changes nothing', asyn
   expect(takeSnapshot(store)).toEqual(snapshot);
 });
 
+test.each([
+  ['little-endian', (bytes: Buffer) => bytes],
+  ['big-endian', (bytes: Buffer) => bytes.swap16()],
+])('a %s UTF-16 file has the same preview as its UTF-8 form', async (_, orderBytes) => {
+  const expectedPreview = await previewImport(store, PATH);
+  store.files.set(PATH, orderBytes(Buffer.from(`\uFEFF${JSON.stringify(FILE)}`, 'utf16le')));
+  expect(await previewImport(store, PATH)).toEqual(expectedPreview);
+});
+
 test('the preview finds a collection of the same name', async () => {
   const { id } = await store.repository.collections.createCollection('animals');
   await store.repository.collections.createCollection('Food');
@@ -51,7 +60,7 @@ test('the preview reports reading and then validation', async () => {
 test.each([
   ['The file is incomplete, damaged or not JSON', Buffer.from('hello')],
   ['The file is empty', Buffer.alloc(0)],
-  ['The file is not UTF-8 text', Buffer.from(`\uFEFF${JSON.stringify(FILE)}`, 'utf16le')],
+  ['The file is not UTF-8 or UTF-16 text', Buffer.from('\x89PNG', 'latin1')],
   ['Word 1 has no meaning', Buffer.from(JSON.stringify(buildFile([buildFileWord('แมว', '')])))],
 ])('an invalid file is refused with "%s"', async (detail, bytes) => {
   store.files.set(PATH, bytes);
@@ -85,6 +94,19 @@ test('a full disk is reported', async () => {
     code: 'storage',
   });
 });
+
+test.each(['Empty', '../../audio', "x'); DROP TABLE words; --", '__proto__', '<b>%s</b> $&'])(
+  'an empty collection named %p survives export, deletion and import',
+  async name => {
+    const { collections } = store.repository;
+    const { id } = await collections.createCollection(name);
+    await exportCollection(store, id);
+    await collections.deleteCollection(id);
+    const { file } = await previewImport(store, store.sharedPaths[0]);
+    await importCollection(store, file, { kind: 'new' });
+    expect(await collections.listCollections()).toMatchObject([{ name, wordCount: 0 }]);
+  },
+);
 
 test('an exported and deleted collection returns with its recording', async () => {
   const { collections, words } = store.repository;

@@ -13,8 +13,8 @@ import {
 import type { FileSystem } from '../services/types';
 import { readTextFile } from './textFiles';
 
-/** The progress fraction at which reading ends and validation starts. */
-const READING_SHARE = 0.6;
+/** Validation takes the rest of the progress range. */
+const READ_END_FRACTION = 0.6;
 
 async function parseWithProgress(
   text: string,
@@ -40,11 +40,15 @@ export async function readCollectionFile(
     throw new InvalidCollectionFileError(FILE_SIZE_LIMIT_MESSAGE);
   }
   try {
-    const text = await readTextFile(fileSystem, path, scaleProgress(onProgress, 0, READING_SHARE));
-    return await parseWithProgress(text, scaleProgress(onProgress, READING_SHARE, 1));
+    const text = await readTextFile(
+      fileSystem,
+      path,
+      scaleProgress(onProgress, 0, READ_END_FRACTION),
+    );
+    return await parseWithProgress(text, scaleProgress(onProgress, READ_END_FRACTION, 1));
   } catch (error) {
     throw error instanceof URIError
-      ? new InvalidCollectionFileError('The file is not UTF-8 text')
+      ? new InvalidCollectionFileError('The file is not UTF-8 or UTF-16 text')
       : error;
   }
 }
