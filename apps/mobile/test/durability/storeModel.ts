@@ -107,7 +107,12 @@ export class StoreModel {
       matchedWords.add(word);
       this.linkWord(collection, word, meaning);
     }
-    previousLinks.forEach(link => this.deleteIfUnlinkedImport(link.word));
+    for (const { word, packageMeaning } of previousLinks) {
+      if (word.source === 'user') {
+        this.linkWord(collection, word, packageMeaning);
+      }
+      this.deleteIfUnlinkedImport(word);
+    }
   }
 
   recordAnswer(word: ModelWord, score: number): void {

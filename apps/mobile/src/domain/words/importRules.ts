@@ -1,4 +1,4 @@
-import { toWordKey, type CollectionFileWord } from '@akson/collection-format';
+import { getThaiFromWordKey, toWordKey, type CollectionFileWord } from '@akson/collection-format';
 import groupBy from 'lodash/groupBy';
 import type { AudioSource, Word } from './types';
 
@@ -24,55 +24,78 @@ export interface WordMatch {
   replacesText: boolean;
   /** False where the file's audio would undo or contradict an edit by the learner. */
   acceptsAudio: boolean;
+  /** The installed word that `fileWord` rewords, whose mastery the linked word inherits. */
+  previousWordId?: string;
 }
 
 function hasEditedSpellingOrAudio(word: InstalledWord, fileWord: CollectionFileWord): boolean {
   return word.source === 'user' && (word.thai !== fileWord.thai || word.audioPath === null);
 }
 
-function matchByKey(fileWords: CollectionFileWord[], state: ImportState): WordMatch[] {
-  const duplicates = new Map(state.duplicates.map(word => [toWordKey(word), word]));
-  const installedWords = new Map(state.installedWords.map(word => [word.catalogueWordKey, word]));
-  return fileWords.map(fileWord => {
-    const key = toWordKey(fileWord);
-    const installedWord = installedWords.get(key);
-    return {
-      fileWord,
-      storedWord: installedWord ?? duplicates.get(key),
-      replacesText: installedWord?.source === 'imported',
-      acceptsAudio: !installedWord || !hasEditedSpellingOrAudio(installedWord, fileWord),
-    };
-  });
+/**
+ * Maps each file word to the installed word whose meaning it rewords. An update rewords a meaning
+ * when it drops exactly one word and adds exactly one with the same spelling.
+ */
+function findRewordedWords(
+  fileWords: CollectionFileWord[],
+  installedWords: InstalledWord[],
+): Map<CollectionFileWord, InstalledWord> {
+  const fileKeys = new Set(fileWords.map(toWordKey));
+  const installedKeys = new Set(installedWords.map(word => word.catalogueWordKey));
+  const droppedWords = installedWords.filter(word => !fileKeys.has(word.catalogueWordKey));
+  const addedWords = fileWords.filter(word => !installedKeys.has(toWordKey(word)));
+  const droppedByThai = groupBy(droppedWords, word => getThaiFromWordKey(word.catalogueWordKey));
+  return new Map(
+    Object.entries(groupBy(addedWords, word => word.thai))
+      .filter(([thai, added]) => added.length === 1 && droppedByThai[thai]?.length === 1)
+      .map(([thai, added]) => [added[0], droppedByThai[thai][0]]),
+  );
+}
+
+function matchInstalledWord(fileWord: CollectionFileWord, storedWord: InstalledWord): WordMatch {
+  return {
+    fileWord,
+    storedWord,
+    replacesText: storedWord.source === 'imported',
+    acceptsAudio: !hasEditedSpellingOrAudio(storedWord, fileWord),
+  };
 }
 
 /**
- * An update that drops one word and adds one with the same spelling has reworded its meaning. The
- * word keeps its id and mastery, unless the learner has edited it or another collection holds it.
+ * The learner's own word stays with its text unchanged. An imported word takes the new text, unless
+ * that would change it in another collection or make it a duplicate.
  */
-function matchRewordedMeanings(matches: WordMatch[], installedWords: InstalledWord[]): WordMatch[] {
-  const matchedIds = new Set(matches.map(match => match.storedWord?.id));
-  const droppedByThai = groupBy(
-    installedWords.filter(word => !matchedIds.has(word.id)),
-    word => word.thai,
+function canKeepRewordedWord(word: InstalledWord, duplicate: Word | undefined): boolean {
+  return (
+    word.source === 'user' ||
+    (word.source === 'imported' && word.collectionCount === 1 && !duplicate)
   );
-  const addedByThai = groupBy(
-    matches.filter(match => !match.storedWord),
-    match => match.fileWord.thai,
-  );
-  return matches.map(match => {
-    const { thai } = match.fileWord;
-    if (match.storedWord || addedByThai[thai].length !== 1 || droppedByThai[thai]?.length !== 1) {
-      return match;
-    }
-    const [storedWord] = droppedByThai[thai];
-    const canReplaceText = storedWord.source === 'imported' && storedWord.collectionCount === 1;
-    return canReplaceText ? { ...match, storedWord, replacesText: true } : match;
-  });
 }
 
-/** Pairs each word of a file with the stored word that stands for it, if there is one. */
+/** Pairs each word of a file with the stored word to link for it, if there is one. */
 export function matchFileWords(fileWords: CollectionFileWord[], state: ImportState): WordMatch[] {
-  return matchRewordedMeanings(matchByKey(fileWords, state), state.installedWords);
+  const duplicates = new Map(state.duplicates.map(word => [toWordKey(word), word]));
+  const installedWords = new Map(state.installedWords.map(word => [word.catalogueWordKey, word]));
+  const rewordedWords = findRewordedWords(fileWords, state.installedWords);
+  return fileWords.map(fileWord => {
+    const key = toWordKey(fileWord);
+    const installedWord = installedWords.get(key);
+    if (installedWord) {
+      return matchInstalledWord(fileWord, installedWord);
+    }
+    const duplicate = duplicates.get(key);
+    const rewordedWord = rewordedWords.get(fileWord);
+    if (rewordedWord && canKeepRewordedWord(rewordedWord, duplicate)) {
+      return matchInstalledWord(fileWord, rewordedWord);
+    }
+    return {
+      fileWord,
+      storedWord: duplicate,
+      replacesText: false,
+      acceptsAudio: true,
+      previousWordId: rewordedWord?.id,
+    };
+  });
 }
 
 const REPLACEABLE_SOURCES: Record<Exclude<AudioSource, 'recording'>, AudioSource[]> = {

@@ -3,6 +3,8 @@ import type { SqlExecutor } from '../../services/types';
 export interface CatalogueLink {
   wordId: string;
   catalogueWordKey: string;
+  /** The word that this link replaces, if the update reworded its meaning. */
+  previousWordId?: string;
 }
 
 /** Links the words as the learner's own additions. A word that is already linked is unchanged. */
@@ -37,16 +39,18 @@ export async function setWordCollections(
 }
 
 /**
- * Puts `links` before the learner's own, in place of the catalogue's previous links.
- * Resolves with the ids of the words that those previous links held.
+ * Replaces the catalogue's previous links with `links`, ordered before those that remain. A link to
+ * an own word always remains, so that an edit or a recording never leaves the collection.
+ * Resolves with the ids of the words whose links it deleted.
  */
 export async function replaceCatalogueLinks(
   transaction: SqlExecutor,
   collectionId: string,
   links: CatalogueLink[],
 ): Promise<string[]> {
-  const previousLinks = await transaction.execute<{ wordId: string }>(
+  const deletedLinks = await transaction.execute<{ wordId: string }>(
     `DELETE FROM collection_words WHERE collection_id = ? AND catalogue_word_key IS NOT NULL
+       AND (SELECT source FROM words WHERE id = word_id) <> 'user'
      RETURNING word_id AS wordId`,
     [collectionId],
   );
@@ -55,9 +59,12 @@ export async function replaceCatalogueLinks(
     [links.length, collectionId],
   );
   await transaction.execute(
-    `INSERT OR IGNORE INTO collection_words (collection_id, word_id, position, catalogue_word_key)
-     SELECT ?, value ->> 'wordId', key, value ->> 'catalogueWordKey' FROM json_each(?)`,
+    `INSERT INTO collection_words (collection_id, word_id, position, catalogue_word_key)
+     SELECT ?, value ->> 'wordId', key, value ->> 'catalogueWordKey' FROM json_each(?) WHERE TRUE
+     ON CONFLICT (collection_id, word_id) DO UPDATE
+       SET position = excluded.position, catalogue_word_key = excluded.catalogue_word_key
+       WHERE catalogue_word_key IS NOT NULL`,
     [collectionId, JSON.stringify(links)],
   );
-  return previousLinks.map(link => link.wordId);
+  return deletedLinks.map(link => link.wordId);
 }

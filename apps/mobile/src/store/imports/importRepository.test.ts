@@ -165,10 +165,51 @@ describe('updating a catalogue collection', () => {
     expect(listClipContents(store)).toEqual(['cat 1']);
   });
 
-  test('keeps an edited word that the update drops', async () => {
+  test('keeps an edited word in the collection when one update drops it and the next restores it', async () => {
     await editCat({ meaning: 'my cat' });
     await installUpdate(DOG);
-    expect((await repository.words.getWord(cat.id))?.meaning).toBe('my cat');
+    expect(await listMeanings(repository, collectionId)).toEqual(['dog', 'my cat']);
+    await installPackage(repository, [CAT, DOG], { version: 3 });
+    expect(await listMeanings(repository, collectionId)).toEqual(['my cat', 'dog']);
+  });
+
+  test('keeps the learner’s recording in the collection when the meaning is reworded', async () => {
+    await editCat({ audioChange: await recordClip(store, 'mine') });
+    await installUpdate({ ...NEWER_CAT, meaning: 'kitten' });
+    const words = await repository.collections.listCollectionWords(collectionId);
+    expect(words.map(word => [word.id, readClip(store, word)])).toEqual([[cat.id, 'mine']]);
+  });
+
+  test('recognizes a reworded meaning after the learner changed the spelling', async () => {
+    await editCat({ thai: 'เหมียว' });
+    await installUpdate({ ...NEWER_CAT, meaning: 'kitten' });
+    expect(await listMeanings(repository, collectionId)).toEqual(['cat']);
+  });
+
+  test('keeps the mastery of a word that two packages share and both reword', async () => {
+    const kitten = { ...CAT, meaning: 'kitten' };
+    await installPackage(repository, [CAT], { id: 'pets' });
+    await answerOnce(repository, { itemType: 'word', itemId: cat.id });
+    await installUpdate(kitten);
+    await installPackage(repository, [kitten], { id: 'pets', version: 2 });
+    const [{ id }] = await repository.collections.listCollectionWords(collectionId);
+    expect(await repository.progress.getWordMastery([cat.id, id])).toEqual({ [id]: 0.3 });
+  });
+
+  test('keeps the mastery of a word that is reworded to match a built-in word', async () => {
+    await installUpdate(buildFileWord('ข้าว', 'cooked rice'));
+    const [{ id }] = await repository.collections.listCollectionWords(collectionId);
+    await answerOnce(repository, { itemType: 'word', itemId: id });
+    await installPackage(repository, [buildFileWord('ข้าว', 'rice')], { version: 3 });
+    expect(await repository.progress.getWordMastery([id, 'rice'])).toEqual({ rice: 0.3 });
+  });
+
+  test('restores a catalogue word that the learner removed, without copying it', async () => {
+    await repository.collections.removeWord(collectionId, cat.id);
+    await installUpdate(CAT);
+    expect(await repository.collections.listCollectionWords(collectionId)).toMatchObject([
+      { id: cat.id },
+    ]);
   });
 
   test('keeps the learner’s recording', async () => {

@@ -49,6 +49,18 @@ async function linkFileWords(
   return collectionId;
 }
 
+/** A word that has mastery of its own keeps it. */
+async function copyMasteryFromPreviousWords({ transaction, links }: LinkContext): Promise<void> {
+  await transaction.execute(
+    `INSERT OR IGNORE INTO mastery
+       (item_type, item_id, value, stability, difficulty, last_seen_at, due_at)
+     SELECT 'word', link.value ->> 'wordId', mastery.value, stability, difficulty, last_seen_at, due_at
+     FROM json_each(?) AS link
+     CROSS JOIN mastery ON item_type = 'word' AND item_id = link.value ->> 'previousWordId'`,
+    [JSON.stringify(links.filter(link => link.previousWordId))],
+  );
+}
+
 async function deleteUnlinkedImportedWords(context: LinkContext, wordIds: string[]): Promise<void> {
   const deletedWords = await context.transaction.execute<{ audioPath: string | null }>(
     `DELETE FROM words WHERE source = 'imported' AND id IN (SELECT value FROM json_each(?))
@@ -72,6 +84,7 @@ async function linkCatalogueWords(context: LinkContext, entry: CatalogueEntry): 
     [entry.id, entry.version, topic, collectionId],
   );
   const previousWordIds = await replaceCatalogueLinks(transaction, collectionId, links);
+  await copyMasteryFromPreviousWords(context);
   await deleteUnlinkedImportedWords(context, previousWordIds);
   return collectionId;
 }

@@ -91,7 +91,11 @@ export async function prepareWords(
     if (row !== match.storedWord) {
       prepared.changedRows.push(row);
     }
-    prepared.links.push({ wordId: row.id, catalogueWordKey: toWordKey(match.fileWord) });
+    prepared.links.push({
+      wordId: row.id,
+      catalogueWordKey: toWordKey(match.fileWord),
+      previousWordId: match.previousWordId,
+    });
     await reportProgress(prepared.links.length / matches.length);
   }
   return prepared;
