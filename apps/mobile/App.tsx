@@ -17,7 +17,7 @@ import { createSettingsStore } from './src/store/settings';
 import { ThemeProvider } from './src/theme/ThemeProvider';
 
 function ThemedApp(): ReactNode {
-  const { systemAppearance } = useServices();
+  const { systemAppearance, splashScreen } = useServices();
   const theme = useSetting('theme');
   useEffect(() => {
     systemAppearance.setTheme(theme);
@@ -27,7 +27,7 @@ function ThemedApp(): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ThemeProvider preference={theme}>
-          <ErrorBoundary>
+          <ErrorBoundary onError={splashScreen.hideSplash}>
             <ToastHost>
               <AppRoot />
             </ToastHost>

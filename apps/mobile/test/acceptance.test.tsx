@@ -18,6 +18,7 @@ import {
   openTab,
   practiseCharacter,
   pressControl,
+  pressNext,
   readChoiceLabels,
   readPromptLines,
   startExercise,
@@ -57,7 +58,7 @@ test('2. Excluded character never appears', async () => {
   for (let questionIndex = 0; questionIndex < 10; questionIndex++) {
     [...readPromptLines(), ...readChoiceLabels()].forEach(text => shownTexts.add(text));
     await answerChoice(true);
-    await pressControl('Next');
+    await pressNext();
   }
 
   const includedTexts = [...'กขคงจ', 'gɔɔ gài', 'kɔ̌ɔ kài', 'kɔɔ kwaai', 'ngɔɔ nguu', 'jɔɔ jaan'];
@@ -135,6 +136,9 @@ test('8. Export and re-import', async () => {
   await pressControl('Actions for Food');
   await pressControl('Delete');
   await pressControl('Delete collection');
+  // Own words outlive their collection, and would supply the audio that the file must carry.
+  const { words } = await app.repository.words.searchWords({ query: '', filter: { kind: 'own' } });
+  await Promise.all(words.map(({ id }) => app.repository.words.deleteWord(id)));
 
   app.device.pickedFile = {
     path: app.services.shareSheet.shareFile.mock.lastCall[0],

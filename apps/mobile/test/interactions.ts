@@ -4,6 +4,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { getStrokeTemplate } from '../src/data/strokes';
 import type { Stroke } from '../src/data/strokes/types';
+import { DURATIONS } from '../src/theme/tokens';
 import { findCorrectChoiceIndex } from './answerKey';
 
 /** The longest chain of timer ticks between an event and its last render. */
@@ -12,10 +13,14 @@ const UPDATE_TICK_COUNT = 6;
 /** The tab navigator updates its state on a timer after a switch. */
 const TAB_TRANSITION_MILLISECONDS = 60;
 
+async function waitMilliseconds(duration: number) {
+  await act(() => new Promise(resolve => setTimeout(resolve, duration)));
+}
+
 /** Lets the queries that an event started resolve and render. */
 export async function flushUpdates() {
   for (let tick = 0; tick < UPDATE_TICK_COUNT; tick++) {
-    await act(() => new Promise(resolve => setTimeout(resolve, 0)));
+    await waitMilliseconds(0);
   }
 }
 
@@ -24,14 +29,19 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   await flushUpdates();
 }
 
+export async function pressNext() {
+  await waitMilliseconds(DURATIONS.doubleTap);
+  await pressControl('Next');
+}
+
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushUpdates();
 }
 
 export async function openTab(name: string) {
-  await pressControl(name, 'tab');
-  await act(() => new Promise(resolve => setTimeout(resolve, TAB_TRANSITION_MILLISECONDS)));
+  await pressControl(name);
+  await waitMilliseconds(TAB_TRANSITION_MILLISECONDS);
 }
 
 export async function practiseCharacter(glyph: string, exerciseLabel: string) {
@@ -72,7 +82,9 @@ function readText(node: ReactTestInstance | string): string {
 }
 
 function readLines(element: ReactTestInstance) {
-  return within(element).getAllByText(/./).map(readText);
+  return within(element)
+    .getAllByText(/./)
+    .map(node => readText(node).trim());
 }
 
 export function readPromptLines() {

@@ -6,6 +6,7 @@ const SWITCHES = [
   { name: 'isOffline', label: 'Offline' },
   { name: 'isMicrophoneDenied', label: 'Microphone denied' },
   { name: 'isDatabaseFailing', label: 'Database fails' },
+  { name: 'isDatabasePaused', label: 'Database paused' },
   { name: 'hasSystemBars', label: 'Safe-area insets' },
 ] as const;
 

@@ -8,6 +8,7 @@ export interface PreviewOptions {
   isOffline?: boolean;
   isMicrophoneDenied?: boolean;
   isDatabaseFailing?: boolean;
+  isDatabasePaused?: boolean;
   hasSystemBars?: boolean;
   catalogueMode?: CatalogueMode;
 }

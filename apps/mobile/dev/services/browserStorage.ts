@@ -22,9 +22,12 @@ export async function clearBrowserStorage(): Promise<void> {
     .forEach(key => localStorage.removeItem(key));
 }
 
-/** Makes every call reject while the "Database fails" control is on. */
-function addFailureControl(driver: SqlDriver): SqlDriver {
+/** Makes every call wait or reject while the preview's controls say so. */
+function addFaultControls(driver: SqlDriver): SqlDriver {
   async function getConnection(): Promise<SqlConnection> {
+    while (readPreviewOptions().isDatabasePaused) {
+      await new Promise(resolve => window.addEventListener('storage', resolve, { once: true }));
+    }
     if (readPreviewOptions().isDatabaseFailing) {
       throw new Error('Simulated failure: isDatabaseFailing is true');
     }
@@ -52,5 +55,5 @@ export async function createBrowserStorage(): Promise<
   const fileSystem = createMemoryFileSystem(files, path =>
     files.has(path) ? set(path, files.get(path)) : del(path),
   );
-  return { sqlDriver: addFailureControl(sqlDriver), fileSystem, keyValueStore };
+  return { sqlDriver: addFaultControls(sqlDriver), fileSystem, keyValueStore };
 }

@@ -5,6 +5,7 @@ import { Screen } from './Screen';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
   header?: ReactNode;
+  onError?: () => void;
   onRetry?: () => void;
 }
 
@@ -17,6 +18,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  componentDidCatch(): void {
+    this.props.onError?.();
   }
 
   private retryRender = (): void => {

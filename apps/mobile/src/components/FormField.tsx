@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { Typography } from './Typography';
 
@@ -17,6 +18,7 @@ export function FormField<Fields extends FieldValues>({
 }: FormFieldProps<Fields>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const errorMessage = fieldState.error?.message;
+  useAnnouncement(errorMessage);
   return (
     <View className="gap-2">
       <Typography variant="label" color="tertiary" aria-hidden>
@@ -32,7 +34,7 @@ export function FormField<Fields extends FieldValues>({
         {...inputProps}
       />
       {errorMessage !== undefined && (
-        <Typography variant="caption" color="danger" role="alert" aria-live="polite">
+        <Typography variant="caption" color="danger" role="alert">
           {errorMessage}
         </Typography>
       )}

@@ -1,24 +1,29 @@
 import { clsx } from 'clsx';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
-import { usePalette } from '../theme/ThemeProvider';
+import { useFontScale, usePalette } from '../theme/ThemeProvider';
 import {
   FONT_FAMILIES,
-  MAXIMUM_FONT_SCALE,
   TEXT_STYLES,
   THAI_FONT_SIZES,
   THAI_LINE_HEIGHT_RATIO,
 } from '../theme/tokens';
 
-const LATIN_STYLE: TextStyle = {
-  fontFamily: FONT_FAMILIES.regular,
-  fontSize: TEXT_STYLES.heading.fontSize,
-};
-const THAI_STYLE: TextStyle = {
-  fontFamily: FONT_FAMILIES.school,
-  fontSize: THAI_FONT_SIZES.medium,
-  lineHeight: Math.ceil(THAI_FONT_SIZES.medium * THAI_LINE_HEIGHT_RATIO),
-};
+function getFontStyle(isThai: boolean, fontScale: number): TextStyle {
+  if (!isThai) {
+    return {
+      fontFamily: FONT_FAMILIES.regular,
+      fontSize: TEXT_STYLES.heading.fontSize * fontScale,
+    };
+  }
+  const fontSize = THAI_FONT_SIZES.medium * fontScale;
+  return {
+    fontFamily: FONT_FAMILIES.school,
+    fontSize,
+    lineHeight: Math.ceil(fontSize * THAI_LINE_HEIGHT_RATIO),
+  };
+}
+
 /** The border of the surrounding box shows the focus. */
 const NO_OUTLINE: TextStyle = { outlineStyle: 'solid', outlineWidth: 0 };
 
@@ -42,6 +47,7 @@ export function InputBox({
   ...inputProps
 }: InputBoxProps): ReactNode {
   const palette = usePalette();
+  const fontScale = useFontScale();
 
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClassName = isFocused ? 'border-brand' : 'border-muted';
@@ -58,7 +64,7 @@ export function InputBox({
         placeholderTextColor={palette.tertiary}
         cursorColor={palette.brand}
 
-        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+        allowFontScaling={false}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);
@@ -68,7 +74,7 @@ export function InputBox({
           'min-h-target min-w-0 flex-1 pl-0 pr-3 text-primary',
           isThai ? 'py-1' : 'py-3',
         )}
-        style={{ ...NO_OUTLINE, ...(isThai ? THAI_STYLE : LATIN_STYLE) }}
+        style={{ ...NO_OUTLINE, ...getFontStyle(isThai, fontScale) }}
         {...inputProps}
       />
       {trailing}

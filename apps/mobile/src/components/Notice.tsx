@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
@@ -21,10 +22,11 @@ export function Notice({
   isError = false,
   children,
 }: NoticeProps): ReactNode {
+  useAnnouncement(title);
   return (
     <View
       role="alert"
-      aria-live="polite"
+
       className={clsx(
         'flex-row items-center gap-3 rounded-control p-3',
         isError ? 'bg-danger-subtle' : 'bg-muted',

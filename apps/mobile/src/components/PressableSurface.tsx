@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 const PRESSED_OPACITY: ViewStyle = { opacity: 0.7 };
@@ -22,7 +22,8 @@ export function PressableSurface({
   const isMotionReduced = useReducedMotion();
   return (
     <Pressable
-      role={role}
+      // VoiceOver has no trait for a tab, and would not announce it as a control.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}

@@ -1,15 +1,37 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
-import { usePalette } from '../theme/ThemeProvider';
+import { Text, type TextStyle } from 'react-native';
+import { useFontScale, usePalette } from '../theme/ThemeProvider';
 import {
   FONT_FAMILIES,
-  MAXIMUM_FONT_SCALE,
   THAI_FONT_SIZES,
   THAI_LINE_HEIGHT_RATIO,
   type ColorToken,
 } from '../theme/tokens';
 
 export type ThaiFont = 'school' | 'sign' | 'handwriting';
+
+const LEFT_OVERHANG_PATTERN = /^[โใไ]/;
+const RIGHT_OVERHANG_PATTERN = /[\u0E31\u0E47-\u0E4E]$/;
+const NO_BREAK_SPACE = '\u00A0';
+const SPACE_WIDTH_RATIO = 0.24;
+
+/**
+ * Phones clip ink at the text box, and Android does so inside the padding. A space widens the box
+ * where a glyph overhangs it, and a negative margin takes that width back.
+ */
+function fitTextBox(text: string, fontSize: number): { text: string; boxStyle: TextStyle } {
+  const prefix = LEFT_OVERHANG_PATTERN.test(text) ? NO_BREAK_SPACE : '';
+  const suffix = RIGHT_OVERHANG_PATTERN.test(text) ? NO_BREAK_SPACE : '';
+  const spaceWidth = fontSize * SPACE_WIDTH_RATIO;
+  return {
+    text: prefix + text + suffix,
+    boxStyle: {
+      lineHeight: Math.ceil(fontSize * THAI_LINE_HEIGHT_RATIO),
+      marginLeft: prefix ? -spaceWidth : 0,
+      marginRight: suffix ? -spaceWidth : 0,
+    },
+  };
+}
 
 interface ThaiTextProps {
   children: string;
@@ -35,18 +57,22 @@ export function ThaiText({
   ...textProps
 }: ThaiTextProps): ReactNode {
   const palette = usePalette();
-  const fontSize = typeof size === 'number' ? size : THAI_FONT_SIZES[size];
+  const fontScale = useFontScale();
+  const baseSize = typeof size === 'number' ? size : THAI_FONT_SIZES[size];
+  const fontSize = isFixedSize ? baseSize : baseSize * fontScale;
   // Only the placeholder font has a glyph for U+25CC.
   const fontFamily = FONT_FAMILIES[children.includes('◌') ? 'placeholder' : font];
-  const lineHeight = isInline ? undefined : Math.ceil(fontSize * THAI_LINE_HEIGHT_RATIO);
+  const { text, boxStyle } = isInline
+    ? { text: children, boxStyle: {} }
+    : fitTextBox(children, fontSize);
   return (
     <Text
       accessibilityLanguage="th"
-      maxFontSizeMultiplier={isFixedSize ? 1 : MAXIMUM_FONT_SCALE}
-      style={{ fontFamily, fontSize, lineHeight, color: palette[color] }}
+      allowFontScaling={false}
+      style={{ fontFamily, fontSize, color: palette[color], ...boxStyle }}
       {...textProps}
     >
-      {children}
+      {text}
     </Text>
   );
 }

@@ -1,8 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
-import { usePalette } from '../theme/ThemeProvider';
+import { useFontScale, usePalette } from '../theme/ThemeProvider';
 import {
-  MAXIMUM_FONT_SCALE,
   TEXT_STYLES,
   THAI_LINE_HEIGHT_RATIO,
   THAI_SIZE_RATIO,
@@ -40,13 +39,17 @@ export function Typography({
 }: TypographyProps): ReactNode {
   const palette = usePalette();
   const runs = Children.toArray(children).join('').split(THAI_RUN_PATTERN);
-  const thaiFontSize = TEXT_STYLES[variant].fontSize * THAI_SIZE_RATIO;
+  const fontScale = useFontScale();
+  const { fontFamily, fontSize, lineHeight } = TEXT_STYLES[variant];
+  const thaiFontSize = fontSize * THAI_SIZE_RATIO;
   return (
     <Text
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+      allowFontScaling={false}
       style={{
-        ...TEXT_STYLES[variant],
-        ...(runs.length > 1 && getMixedScriptStyle(thaiFontSize)),
+        fontFamily,
+        fontSize: fontSize * fontScale,
+        lineHeight: lineHeight * fontScale,
+        ...(runs.length > 1 && getMixedScriptStyle(thaiFontSize * fontScale)),
         color: palette[color],
       }}
       {...textProps}

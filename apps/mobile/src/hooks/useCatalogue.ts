@@ -1,8 +1,8 @@
 import type { CatalogueEntry } from '@akson/collection-format';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
-import type { CachedCatalogueEntry } from '../store/types';
+import type { CachedCatalogueEntry, Repository } from '../store/types';
 import { installCatalogueEntry, refreshCatalogue } from '../transfer/catalogue';
 import { TransferError } from '../transfer/transferError';
 import { useIsOffline } from './useIsOffline';
@@ -20,17 +20,20 @@ interface Catalogue {
   retryRefresh: () => void;
 }
 
-/** Contacts the catalogue's host on mount and whenever the connection returns. */
+/** Contacts the catalogue's host when the screen gains focus or its connection returns. */
 export function useCatalogue(): Catalogue {
   const context = { repository: useRepository(), services: useServices() };
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
+  const isFocused = useIsFocused();
   const entries = useRepositoryQuery(ENTRIES_KEY, ({ catalogue }) => catalogue.listEntries());
   const { isFetching, error, refetch } = useQuery({
     queryKey: ['catalogueRefresh'],
     queryFn: async ({ signal }) =>
       queryClient.setQueryData(ENTRIES_KEY, await refreshCatalogue(context, signal)),
-    enabled: !isOffline,
+    enabled: isFocused && !isOffline,
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
     staleTime: 0,
     gcTime: 0,
     throwOnError: false,
@@ -56,42 +59,44 @@ function isCancellation(error: unknown): boolean {
   return error instanceof TransferError && error.code === 'canceled';
 }
 
-/** A download continues after its row unmounts, and a toast then reports a failure. */
+interface ActiveDownload {
+  fraction: number;
+  controller: AbortController;
+}
+
+/** The active download is kept in the query cache, because it outlives the screen. */
 export function useDownload(entry: CatalogueEntry): Download {
   const services = useServices();
+  const queryClient = useQueryClient();
   const showToast = useToast();
-  const [fraction, setFraction] = useState(0);
-  const controller = useRef<AbortController | null>(null);
-  const isMounted = useRef(false);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+  const queryKey = ['download', entry.id];
+  const activeDownload = useQuery<ActiveDownload | null>({ queryKey, queryFn: skipToken }).data;
 
-  const download = useRepositoryMutation(
-    async repository => {
-      controller.current = new AbortController();
-      setFraction(0);
-      const options = { signal: controller.current.signal, onProgress: setFraction };
-      await installCatalogueEntry({ repository, services }, entry, options).catch(
-        (error: Error) => {
-          if (!isMounted.current && !isCancellation(error)) {
-            showToast(error.message);
-          }
-          throw error;
-        },
-      );
-    },
-    { invalidates: ['words', 'progress'], hasInlineError: true },
-  );
+  async function downloadEntry(repository: Repository): Promise<void> {
+    const controller = new AbortController();
+    const onProgress = (fraction: number): unknown =>
+      queryClient.setQueryData(queryKey, { fraction, controller });
+    onProgress(0);
+    try {
+      await installCatalogueEntry({ repository, services }, entry, {
+        signal: controller.signal,
+        onProgress,
+      });
+      await queryClient.invalidateQueries({ queryKey: ENTRIES_KEY });
+    } finally {
+      queryClient.setQueryData(queryKey, null);
+    }
+  }
 
+  const download = useRepositoryMutation(downloadEntry, {
+    invalidates: ['words', 'progress'],
+    hasInlineError: true,
+  });
   return {
-    fraction: download.isPending ? fraction : null,
+    fraction: activeDownload?.fraction ?? null,
     error: isCancellation(download.error) ? null : download.error,
     startDownload: () =>
       download.run(undefined, () => showToast(`“${entry.title}” is ready to study`)),
-    cancelDownload: () => controller.current?.abort(),
+    cancelDownload: () => activeDownload?.controller.abort(),
   };
 }

@@ -95,7 +95,8 @@ export function usePronunciation(item: Item, autoplays: boolean): (() => void) |
   const playItem = utterance && ((): void => playUtterance(utterance));
 
   const playAutomatically = useEffectEvent(() => playItem?.());
-  const shouldAutoplay = autoplays && isAutoplayOn && hasThaiVoice !== undefined;
+  const shouldAutoplay =
+    autoplays && isAutoplayOn && (!prefersPhoneVoice || hasThaiVoice !== undefined);
   useEffect(() => {
     if (shouldAutoplay) {
       playAutomatically();

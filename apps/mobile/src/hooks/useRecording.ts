@@ -1,24 +1,13 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 import { useServices } from '../services/ServicesContext';
-import type { PermissionStatus } from '../services/types';
+import { useMicrophone } from './useMicrophone';
 import { useRepository } from './useRepository';
 
 export const RECORDING_LIMIT_MILLISECONDS = 10_000;
 
-const PERMISSION_KEY = ['microphonePermission'];
-
-export function useMicrophoneStatus(): PermissionStatus | undefined {
-  const { microphonePermission } = useServices();
-  return useQuery({
-    queryKey: PERMISSION_KEY,
-    queryFn: () => microphonePermission.getStatus(),
-    refetchOnMount: 'always',
-    refetchOnWindowFocus: 'always',
-    throwOnError: false,
-  }).data;
-}
+/** Covers one progress interval and the native stop, so that a clip never exceeds the limit. */
+const STOP_LATENCY_MILLISECONDS = 200;
 
 type RecordingState =
   { phase: 'idle' | 'denied' | 'failed' } | { phase: 'recording'; elapsedMilliseconds: number };
@@ -32,18 +21,17 @@ export interface Recording {
 
 /** Records into a temporary file, and passes its path to `onRecorded`. */
 export function useRecording(onRecorded: (path: string) => void): Recording {
-  const { recorder, microphonePermission } = useServices();
+  const { recorder } = useServices();
   const { files } = useRepository();
-  const queryClient = useQueryClient();
-  const isGranted = useMicrophoneStatus() === 'granted';
+  const microphone = useMicrophone();
   const [state, setState] = useState<RecordingState>({ phase: 'idle' });
   /** Set from the tap until the stop. Resolves with the file's path, or null if nothing started. */
   const activeRecording = useRef<Promise<string | null> | null>(null);
 
-  async function stopRecording(): Promise<string | null> {
-    const pendingPath = activeRecording.current;
-    activeRecording.current = null;
-    const path = await pendingPath;
+  const pendingStop = useRef<Promise<string | null> | null>(null);
+
+  async function closeRecorder(): Promise<string | null> {
+    const path = await activeRecording.current;
     if (!path) {
       return null;
     }
@@ -58,8 +46,17 @@ export function useRecording(onRecorded: (path: string) => void): Recording {
     }
   }
 
+  /** Concurrent callers, such as Stop and then Save, all receive the path. */
+  function stopRecording(): Promise<string | null> {
+    pendingStop.current ??= closeRecorder().finally(() => {
+      activeRecording.current = null;
+      pendingStop.current = null;
+    });
+    return pendingStop.current;
+  }
+
   function handleProgress(elapsedMilliseconds: number): void {
-    if (elapsedMilliseconds >= RECORDING_LIMIT_MILLISECONDS) {
+    if (elapsedMilliseconds >= RECORDING_LIMIT_MILLISECONDS - STOP_LATENCY_MILLISECONDS) {
       stopRecording();
     } else if (activeRecording.current) {
       setState({ phase: 'recording', elapsedMilliseconds });
@@ -68,9 +65,7 @@ export function useRecording(onRecorded: (path: string) => void): Recording {
 
   async function openRecorder(): Promise<string | null> {
     try {
-      const status = await microphonePermission.requestAccess();
-      queryClient.setQueryData(PERMISSION_KEY, status);
-      if (status !== 'granted') {
+      if ((await microphone.requestAccess()) !== 'granted') {
         setState({ phase: 'denied' });
         return null;
       }
@@ -92,8 +87,8 @@ export function useRecording(onRecorded: (path: string) => void): Recording {
   }
 
   const handleAppStateChange = useEffectEvent((appState: AppStateStatus) => {
-    // Android's permission dialog also backgrounds the app, before the recording has started.
-    if (appState === 'background' && state.phase === 'recording') {
+    // The permission dialog also deactivates the app, before the recording has started.
+    if (appState !== 'active' && state.phase === 'recording') {
       stopRecording();
     }
   });
@@ -108,6 +103,6 @@ export function useRecording(onRecorded: (path: string) => void): Recording {
     };
   }, []);
 
-  const isDenialOutdated = state.phase === 'denied' && isGranted;
+  const isDenialOutdated = state.phase === 'denied' && microphone.status === 'granted';
   return { state: isDenialOutdated ? { phase: 'idle' } : state, startRecording, stopRecording };
 }

@@ -5,9 +5,10 @@ import {
   type UseMutationResult,
   type UseQueryOptions,
 } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { createRequiredContext } from '../lib/createRequiredContext';
 import type { Repository } from '../store/types';
+import { TransferError } from '../transfer/transferError';
 import type { DataScope } from './queryClient';
 import { useToast } from './useToast';
 
@@ -28,7 +29,7 @@ export function useRepositoryQuery<Data>(
 
 interface MutationOptions {
   invalidates: DataScope[];
-  /** True if the caller displays `error`. Otherwise a failure shows a toast. */
+  /** True if the caller displays `error` while it is mounted. Otherwise a failure shows a toast. */
   hasInlineError?: boolean;
 }
 
@@ -45,6 +46,14 @@ export function useRepositoryMutation<Input = void, Output = void>(
   const queryClient = useQueryClient();
   const showToast = useToast();
   const isRunning = useRef(false);
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   // The callback travels with the input because React Query drops per-call callbacks on unmount.
   const { mutate, isPending, error } = useMutation({
     mutationFn: ({ input }: { input: Input; onSuccess?: (output: Output) => void }) =>
@@ -53,9 +62,9 @@ export function useRepositoryMutation<Input = void, Output = void>(
       invalidates.forEach(scope => queryClient.invalidateQueries({ queryKey: [scope] }));
       onSuccess?.(output);
     },
-    onError: () => {
-      if (!hasInlineError) {
-        showToast(SAVE_FAILED_MESSAGE);
+    onError: failure => {
+      if (!hasInlineError || !isMounted.current) {
+        showToast(failure instanceof TransferError ? failure.message : SAVE_FAILED_MESSAGE);
       }
     },
     onSettled: () => {

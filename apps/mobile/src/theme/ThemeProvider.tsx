@@ -1,15 +1,23 @@
+import clamp from 'lodash/clamp';
 import mapKeys from 'lodash/mapKeys';
 import mapValues from 'lodash/mapValues';
 import { vars } from 'nativewind';
 import { createContext, useContext, type PropsWithChildren, type ReactNode } from 'react';
-import { StatusBar, useColorScheme, View } from 'react-native';
-import { PALETTES, type ColorScheme, type Palette } from './tokens';
+import { StatusBar, useColorScheme, useWindowDimensions, View } from 'react-native';
+import { MAXIMUM_FONT_SCALE, PALETTES, type ColorScheme, type Palette } from './tokens';
 
 const COLOR_VARIABLES = mapValues(PALETTES, palette =>
   vars(mapKeys(palette, (_, token) => `--${token}`)),
 );
 
 const SchemeContext = createContext<ColorScheme>('light');
+
+const FontScaleContext = createContext(1);
+
+/** Text applies this itself, because Android's maxFontSizeMultiplier does not limit line heights. */
+export function useFontScale(): number {
+  return useContext(FontScaleContext);
+}
 
 export function useActiveScheme(): ColorScheme {
   return useContext(SchemeContext);
@@ -36,10 +44,13 @@ interface ThemeProviderProps extends PropsWithChildren {
 export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? systemScheme : preference;
+  const fontScale = clamp(useWindowDimensions().fontScale, 1, MAXIMUM_FONT_SCALE);
   return (
     <SchemeContext value={scheme}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-      <ColorVariableScope>{children}</ColorVariableScope>
+      <FontScaleContext value={fontScale}>
+        <ColorVariableScope>{children}</ColorVariableScope>
+      </FontScaleContext>
     </SchemeContext>
   );
 }

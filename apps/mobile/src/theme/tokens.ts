@@ -145,4 +145,4 @@ export const SIZES = { gutter: 20, target: 44, button: 54, content: 560 };
 
 export const FLOATING_SHADOW = { boxShadow: '0 6px 16px #00000029' };
 
-export const DURATIONS = { transition: 180, progress: 500, toast: 2500 };
+export const DURATIONS = { transition: 180, doubleTap: 300, progress: 500, toast: 2500 };

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 import { test } from './appDriver';
-import { SCENES } from './scenes';
+import { SCENARIOS } from './scenarios';
 
 const MINIMUM_TARGET_SIZE = 44;
 
@@ -42,9 +42,9 @@ function listSmallTargets(page: Page) {
 
 test.use({ viewport: { width: 360, height: 640 } });
 
-for (const [sceneName, runScene] of Object.entries(SCENES)) {
-  test(`${sceneName} is accessible in light and dark`, async ({ app, page }) => {
-    await runScene(app, async stateName => {
+for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+  test(`${scenarioName} is accessible in light and dark`, async ({ app, page }) => {
+    await runScenario(app, async stateName => {
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
         await waitUntilOpaque(page);

@@ -81,7 +81,9 @@ export class AppDriver {
   }
 
   async readPromptLines() {
-    return (await this.getControl('Question', 'group').innerText()).split('\n');
+    return (await this.getControl('Question', 'group').innerText())
+      .split('\n')
+      .map(line => line.trim());
   }
 
   async drawNamedGlyph() {
@@ -95,7 +97,9 @@ export class AppDriver {
 
   async answerChoice(isCorrect: boolean) {
     const promptLines = await this.readPromptLines();
-    const labels = (await this.getChoices().allInnerTexts()).map(text => text.split('\n')[0]);
+    const labels = (await this.getChoices().allInnerTexts()).map(text =>
+      text.split('\n')[0].trim(),
+    );
     const correctIndex = findCorrectChoiceIndex(promptLines, labels);
     await this.getChoices()
       .nth(isCorrect ? correctIndex : (correctIndex + 1) % labels.length)
@@ -141,12 +145,14 @@ export class AppDriver {
   }
 }
 
-/** True for messages that a test causes on purpose, with a catalogue fault or reduced motion. */
-function isProvoked(message: ConsoleMessage) {
+/** True for messages that a test causes on purpose, with a simulated fault or reduced motion. */
+function isExpectedMessage(message: ConsoleMessage) {
   const isFailedRequest =
     message.location().url.includes('/catalogue/') && message.text().startsWith('Failed to load');
   return (
-    isFailedRequest || message.text().startsWith('[Reanimated] Reduced motion setting is enabled')
+    isFailedRequest ||
+    message.text().includes('Simulated failure') ||
+    message.text().startsWith('[Reanimated] Reduced motion setting is enabled')
   );
 }
 
@@ -156,7 +162,7 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     const messages: string[] = [];
     page.on('pageerror', error => messages.push(error.message));
     page.on('console', message => {
-      if (['warning', 'error'].includes(message.type()) && !isProvoked(message)) {
+      if (['warning', 'error'].includes(message.type()) && !isExpectedMessage(message)) {
         messages.push(message.text());
       }
     });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { CharacterItem, SignItem } from '../../domain/practice/items';
+import { getDefinition, type CharacterItem, type SignItem } from '../../domain/practice/items';
 import { Badge } from '../Badge';
 import { StrokeGuide } from '../drawing/StrokeGuide';
 import { Picture } from '../Picture';
@@ -24,7 +24,7 @@ export function CharacterCard({
   guideClassName,
 }: CharacterCardProps): ReactNode {
   const character = item.itemType === 'character' ? item.character : null;
-  const { thaiName } = item.itemType === 'character' ? item.character : item.sign;
+  const { thaiName } = getDefinition(item);
   return (
     <>
       <View className="flex-row items-center gap-3">

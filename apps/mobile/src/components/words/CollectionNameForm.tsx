@@ -1,7 +1,8 @@
 import { collectionFieldsSchema } from '@akson/collection-format';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { DURATIONS } from '../../theme/tokens';
 import { Button } from '../Button';
 import { FormField } from '../FormField';
 
@@ -16,10 +17,17 @@ export function CollectionNameForm({
   submitTitle,
   onSubmit,
 }: CollectionNameFormProps): ReactNode {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(collectionFieldsSchema),
     defaultValues: { name: initialName },
   });
+
+  // Android shows no keyboard for autoFocus, because a sheet's window is not focusable yet.
+  useEffect(() => {
+    const timer = setTimeout(() => setFocus('name'), DURATIONS.transition);
+    return () => clearTimeout(timer);
+  }, [setFocus]);
+
   const submitForm = handleSubmit(({ name }) => onSubmit(name));
   return (
     <>
@@ -27,7 +35,6 @@ export function CollectionNameForm({
         control={control}
         name="name"
         label="Collection name"
-        autoFocus
 
         onSubmitEditing={() => submitForm()}
       />

@@ -38,13 +38,13 @@ function splitIntoBatches(items: NewItem[]): NewItem[][] {
 function buildChoiceStep(
   item: CharacterItem,
   exerciseType: 'recognise' | 'reverse',
-  metCharacters: CharacterItem[],
+  introducedCharacters: CharacterItem[],
   context: QuestionContext,
 ): Step {
   const isAlternative = (other: CharacterItem): boolean =>
     other !== item && other.character.kind === item.character.kind;
-  const characters = metCharacters.some(isAlternative)
-    ? metCharacters
+  const characters = introducedCharacters.some(isAlternative)
+    ? introducedCharacters
     : context.characters.filter(isAlternative).slice(0, 1);
   return buildQuestion(item, exerciseType, { ...context, characters });
 }
@@ -55,19 +55,21 @@ function buildCharacterSteps(
   context: QuestionContext,
 ): Step[] {
   const steps: Step[] = [];
-  const metCharacters = [...earlierCharacters];
+  const introducedCharacters = [...earlierCharacters];
   for (const batch of splitIntoBatches(newItems)) {
-    metCharacters.push(...listCharacters(batch));
+    introducedCharacters.push(...listCharacters(batch));
     steps.push(
       ...batch.map((item): Step => ({ kind: 'introduction', item })),
       ...listCharacters(batch).map(item =>
-        buildChoiceStep(item, 'recognise', metCharacters, context),
+        buildChoiceStep(item, 'recognise', introducedCharacters, context),
       ),
       ...batch.map((item): Step => ({ kind: 'drawing', exerciseType: 'trace', item })),
     );
   }
   const recallRounds = [
-    listCharacters(newItems).map(item => buildChoiceStep(item, 'reverse', metCharacters, context)),
+    listCharacters(newItems).map(item =>
+      buildChoiceStep(item, 'reverse', introducedCharacters, context),
+    ),
     listCharacters(newItems).map(item => buildQuestion(item, 'free', context)),
   ];
   return recallRounds.reduce(

@@ -3,10 +3,10 @@ import { LESSONS } from '../../data/course';
 import type { Lesson } from '../../data/course/types';
 import { listReadableWordIndices } from './readableWords';
 
-const MASTERED_FROM = 0.8;
+const MASTERY_THRESHOLD = 0.8;
 
 export function isMastered(mastery = 0): boolean {
-  return mastery >= MASTERED_FROM;
+  return mastery >= MASTERY_THRESHOLD;
 }
 
 /** A character counts as known once it is mastered or excluded. */

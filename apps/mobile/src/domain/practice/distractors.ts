@@ -15,6 +15,8 @@ const LOOK_ALIKE_WEIGHT = 40;
 export interface QuestionContext extends SelectionContext {
   /** The characters that may appear as choices. */
   characters: CharacterItem[];
+  /** True if choices may be of another kind, for a confused pair such as ว and ◌า. */
+  mixesKinds?: boolean;
   /** The words that may appear as choices. A list is used only when those before it run out. */
   wordLists: WordItem[][];
 }
@@ -26,7 +28,9 @@ function pickCharacterDistractors(item: CharacterItem, context: QuestionContext)
     lookAlikes.includes(thai) ? 1 + LOOK_ALIKE_WEIGHT * mastery : 1;
 
   let candidates = context.characters.filter(
-    ({ character }) => character.kind === item.character.kind && character.id !== item.itemId,
+    ({ character }) =>
+      (context.mixesKinds || character.kind === item.character.kind) &&
+      character.id !== item.itemId,
   );
   const distractors: CharacterItem[] = [];
   while (distractors.length < DISTRACTOR_COUNT && candidates.length > 0) {

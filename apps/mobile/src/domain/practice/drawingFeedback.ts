@@ -56,7 +56,7 @@ export function describeGrade({ glyph, grade: { fault, tips } }: GradedGlyph): s
 }
 
 /** The glyph to review first: the first miss, else the first with a tip, else the last. */
-export function findNoteworthyIndex(gradedGlyphs: GradedGlyph[]): number {
+export function findInitialReviewIndex(gradedGlyphs: GradedGlyph[]): number {
   const missIndex = gradedGlyphs.findIndex(({ grade }) => !grade.isCorrect);
   const tipIndex = gradedGlyphs.findIndex(({ grade }) => grade.tips.length > 0);
   return [missIndex, tipIndex].find(index => index >= 0) ?? gradedGlyphs.length - 1;

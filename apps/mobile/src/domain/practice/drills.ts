@@ -49,7 +49,7 @@ export function buildPairSteps(characterIds: string[], context: QuestionContext)
     ({ thai }) => !lookAlikes.includes(thai),
   );
   const characters = [...pair, ...otherCharacters.slice(0, 1)];
-  const pairContext = { ...context, characters };
+  const pairContext = { ...context, characters, mixesKinds: true };
   const rounds: Step[][] = [
     pair.map(item => buildQuestion(item, 'trace', pairContext)),
     characters.map(item => buildQuestion(item, 'recognise', pairContext)),
@@ -62,10 +62,18 @@ export function buildPairSteps(characterIds: string[], context: QuestionContext)
 }
 
 /** Keeps each question's distractors, which came from the original source, in a new order. */
-export function buildRepeatSteps(questions: Question[], getRandomNumber: RandomSource): Step[] {
-  return shuffleItems(questions, getRandomNumber).map(question =>
-    question.kind === 'choice' && question.choices.every(choice => choice.item)
-      ? { ...question, choices: shuffleItems(question.choices, getRandomNumber) }
-      : question,
-  );
+export function buildRepeatSteps(
+  questions: Question[],
+  unavailableIds: string[],
+  getRandomNumber: RandomSource,
+): Step[] {
+  const isAvailable = (id: string): boolean => !unavailableIds.includes(id);
+  const availableQuestions = questions.filter(question => isAvailable(getSubjectId(question)));
+  return shuffleItems(availableQuestions, getRandomNumber).map(question => {
+    if (question.kind !== 'choice' || !question.choices.every(choice => choice.item)) {
+      return question;
+    }
+    const choices = question.choices.filter(({ item }) => item && isAvailable(item.itemId));
+    return { ...question, choices: shuffleItems(choices, getRandomNumber) };
+  });
 }

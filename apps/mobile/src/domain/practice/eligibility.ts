@@ -25,8 +25,8 @@ export function listGlyphsToDraw(item: Item): string[] {
   return item.itemType === 'word' ? [...item.thai].filter(hasStrokeTemplate) : [item.thai];
 }
 
-export function hasGlyphToDraw({ thai }: WordItem): boolean {
-  return [...thai].some(hasStrokeTemplate);
+export function hasGlyphToDraw(item: WordItem): boolean {
+  return listGlyphsToDraw(item).length > 0;
 }
 
 export function checkCharacterEligibility(

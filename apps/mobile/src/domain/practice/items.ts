@@ -58,3 +58,8 @@ export function listIncludedCharacters(excludedIds: string[]): CharacterItem[] {
 export function toDisplayGlyph(glyph: string): string {
   return isCombiningMark(glyph[0]) ? `◌${glyph}` : glyph;
 }
+
+/** The fields that a character and a sign have in common. */
+export function getDefinition(item: CharacterItem | SignItem): Character | Sign {
+  return item.itemType === 'character' ? item.character : item.sign;
+}

@@ -21,3 +21,7 @@ test('a word with an irregular tone is not used for the tone exercise', () => {
     findToneDrillSyllable(buildWord('ไหม', { source: 'builtin', romanization: 'mái' })),
   ).toBeNull();
 });
+
+test('an own word whose romanisation changes the vowel length is not used for the tone exercise', () => {
+  expect(findToneDrillSyllable(buildWord('แชท', { romanization: 'chɛ́t' }))).toBeNull();
+});

@@ -21,10 +21,15 @@ export function readWord(word: Word): WordReading | null {
   return isRegular ? { ...reading, basis: 'spelling' } : analyzeWord(word.thai);
 }
 
-/** Returns the only syllable of `word`, unless its romanisation contradicts the tone rules. */
+/** Returns the only syllable of `word`, unless its romanisation contradicts the rules. */
 export function findToneDrillSyllable(word: Word): Syllable | null {
   const syllables = analyzeWord(word.thai, word.romanization)?.syllables ?? [];
-  return syllables.length === 1 && !syllables[0].irregularities.includes('tone')
-    ? syllables[0]
-    : null;
+  if (syllables.length !== 1) {
+    return null;
+  }
+  const { irregularities } = syllables[0];
+  const isReliable = hasCheckedRomanization(word)
+    ? !irregularities.includes('tone')
+    : irregularities.length === 0;
+  return isReliable ? syllables[0] : null;
 }

@@ -19,7 +19,7 @@ export interface SyllablePart {
 const INITIAL_ROLES: Record<InitialRole, string[]> = {
   single: ['First consonant'],
   trueCluster: ['First consonant', 'Blends with the first'],
-  falseCluster: ['First consonant of a pair', 'The pair makes one sound'],
+  falseCluster: ['Two letters, one sound'],
   leadingHo: ['Lends its class to the next letter', 'First consonant'],
   leadingO: ['Lends its class to the next letter', 'First consonant'],
 };
@@ -39,33 +39,56 @@ function createPart(glyph: string, sound: string, role: string): SyllablePart {
   };
 }
 
-function listInitialSounds({ role, sound }: Syllable['initial']): string[] {
-  if (role === 'trueCluster') {
-    // The second sound of a cluster is always the one letter r, l or w.
-    return [sound.slice(0, -1), sound.slice(-1)];
+/** Splits an initial into the letters and the sound of each row. */
+function splitInitial({ letters, role, sound }: Syllable['initial']): [string, string][] {
+  switch (role) {
+    case 'trueCluster':
+      // The second sound of a cluster is always the one letter r, l or w.
+      return [
+        [letters[0], sound.slice(0, -1)],
+        [letters[1], sound.slice(-1)],
+      ];
+    case 'leadingHo':
+    case 'leadingO':
+      return [
+        [letters[0], ''],
+        [letters[1], sound],
+      ];
+    default:
+      return [[letters, sound]];
   }
-  return role === 'leadingHo' || role === 'leadingO' ? ['', sound] : [sound, ''];
 }
 
-function listInitialParts({ initial, classCarriedFrom }: Syllable): SyllablePart[] {
+function listInitialParts({ initial, vowel, classCarriedFrom }: Syllable): SyllablePart[] {
+  // ฤ and ฦ start a syllable without a consonant.
+  if (initial.letters === vowel.form[0]) {
+    return [];
+  }
   const roles = classCarriedFrom
     ? [`Takes the class of ${classCarriedFrom}`]
     : INITIAL_ROLES[initial.role];
-  const sounds = listInitialSounds(initial);
-  return [...initial.letters].map((letter, index) => ({
-    ...createPart(letter, sounds[index], roles[index]),
+  return splitInitial(initial).map(([letters, sound], index) => ({
+    ...createPart(letters, sound, roles[index]),
     decides: index === 0 ? 'class' : undefined,
   }));
 }
 
-function createVowelPart({ vowel, final }: Syllable): SyllablePart {
-  const length = vowel.length === 'long' ? 'Long' : 'Short';
+function describeVowel({ vowel, final, ending }: Syllable): string {
+  const description = `${vowel.length === 'long' ? 'Long' : 'Short'} vowel`;
+  if (vowel.isUnwritten) {
+    return `${description}, not written`;
+  }
+  if (vowel.form === '◌็') {
+    return 'Stands for a vowel in this word only';
+  }
+  const hasOwnLiveEnding = vowel.length === 'short' && final === null && ending === 'live';
+  return hasOwnLiveEnding ? `${description} with its own last sound` : description;
+}
+
+function createVowelPart(syllable: Syllable): SyllablePart {
+  const { vowel, final } = syllable;
   return {
-    ...createPart(
-      vowel.glyph,
-      vowel.sound,
-      `${length} vowel${vowel.isUnwritten ? ', not written' : ''}`,
-    ),
+    ...createPart(vowel.glyph, vowel.sound, describeVowel(syllable)),
     glyph: vowel.isUnwritten ? '◌' : vowel.form,
     decides: final ? undefined : 'ending',
   };

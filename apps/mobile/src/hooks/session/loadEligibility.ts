@@ -29,6 +29,13 @@ export async function loadEligibility(
     return checkWordEligibility(await loadWordItems(repository, source), exerciseType);
   }
   const excludedIds = await repository.progress.getExcludedCharacterIds();
+  if (source.focusId !== undefined && excludedIds.includes(source.focusId)) {
+    return {
+      items: [],
+      error: 'This character is excluded',
+      note: 'Include it again, or remove the focus.',
+    };
+  }
   const characters = listIncludedCharacters(excludedIds).filter(({ character }) =>
     source.characterKinds.includes(character.kind),
   );

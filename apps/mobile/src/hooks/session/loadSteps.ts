@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import { getCharacter } from '../../data/characters';
 import { getLesson } from '../../data/course';
 import { buildLessonSteps } from '../../domain/course/buildLessonSteps';
@@ -13,7 +14,7 @@ import {
   type WordItem,
 } from '../../domain/practice/items';
 import type { PracticeRequest, SessionRequest } from '../../domain/practice/requests';
-import type { Step } from '../../domain/practice/steps';
+import type { Question, Step } from '../../domain/practice/steps';
 import type { ItemType } from '../../domain/progress/types';
 import type { RandomSource } from '../../lib/random';
 import type { Repository } from '../../store/types';
@@ -100,6 +101,23 @@ async function loadWritingSteps(
     .map(item => ({ kind: 'drawing', exerciseType: 'trace', item }));
 }
 
+/** From the summary, the learner may have excluded a missed character or deleted a missed word. */
+async function loadRepeatSteps(
+  { repository, getRandomNumber }: SessionDependencies,
+  questions: Question[],
+): Promise<Step[]> {
+  const wordIds = questions.flatMap(question =>
+    'item' in question && question.item.itemType === 'word' ? [question.item.itemId] : [],
+  );
+  const storedIds = (await repository.words.getWordsByIds(wordIds)).map(({ id }) => id);
+  const excludedIds = await repository.progress.getExcludedCharacterIds();
+  return buildRepeatSteps(
+    questions,
+    [...excludedIds, ...difference(wordIds, storedIds)],
+    getRandomNumber,
+  );
+}
+
 /** Resolves with no steps if `request` cannot start. */
 export async function loadSteps(
   dependencies: SessionDependencies,
@@ -117,6 +135,6 @@ export async function loadSteps(
     case 'word':
       return loadWritingSteps(dependencies, request.wordId);
     case 'repeat':
-      return buildRepeatSteps(request.questions, dependencies.getRandomNumber);
+      return loadRepeatSteps(dependencies, request.questions);
   }
 }

@@ -1,5 +1,5 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { FloatingAction, ScreenBody } from '../../components/Screen';
@@ -12,6 +12,14 @@ import { useStackNavigation } from '../../navigation/routes';
 import { CharacterGroup } from './components/CharacterGroup';
 import { ContinueCard } from './components/ContinueCard';
 import { CourseRow, ReviewRow } from './components/StudyRows';
+
+/** The first frame has only the consonants. The other groups start below the screen's edge. */
+function CharacterGroups(): ReactNode {
+  const groupCount = useDeferredValue<number>(CHARACTER_KINDS.length, 1);
+  return CHARACTER_KINDS.slice(0, groupCount).map(kind => (
+    <CharacterGroup key={kind} kind={kind} />
+  ));
+}
 
 export function AlphabetScreen(): ReactNode {
   const navigation = useStackNavigation();
@@ -30,9 +38,7 @@ export function AlphabetScreen(): ReactNode {
               <ReviewRow />
             </View>
           </View>
-          {CHARACTER_KINDS.map(kind => (
-            <CharacterGroup key={kind} kind={kind} />
-          ))}
+          <CharacterGroups />
           <Typography variant="caption" color="tertiary" className="mb-20 text-center">
             Press and hold a character to leave it out of practice.
           </Typography>

@@ -38,14 +38,21 @@ test('includes an excluded character before practising it', async () => {
   expect(readPromptLines()).toEqual(['ก']);
 });
 
-test('opens a comparison with a look-alike, which starts a drill', async () => {
+test('opens a comparison with a look-alike', async () => {
   await renderApp();
   await pressControl(/^ถ, /);
 
   await pressControl(/^Compare with ภ/);
   expect(screen.getByText('The head of ถ sits inside the letter, not outside.')).toBeOnTheScreen();
+});
+
+test('a comparison starts a drill', async () => {
+  await renderApp();
+  await pressControl(/^ถ, /);
+  await pressControl(/^Compare with ภ/);
 
   await pressControl('Practise both');
+
   expect(screen.getByText('1 / 10')).toBeOnTheScreen();
 });
 

@@ -24,7 +24,6 @@ function listSoundStatistics({
   kind,
   initialSound,
   finalSound,
-  romanization,
   vowelLength,
 }: Character): Statistic[] {
   if (kind === 'consonant') {
@@ -34,10 +33,7 @@ function listSoundStatistics({
     ];
   }
   if (kind === 'vowel') {
-    return [
-      { label: 'Sound', value: romanization },
-      { label: 'Length', value: vowelLength === 'long' ? 'Long' : 'Short' },
-    ];
+    return [{ label: 'Length', value: vowelLength === 'long' ? 'Long' : 'Short' }];
   }
   return [];
 }
@@ -56,12 +52,13 @@ export function CharacterDetailScreen({
   const group = listCharactersOfKind(kind);
 
   function openSetup(): void {
-    if (isExcluded) {
-      setExcluded({ characterIds: [id], isExcluded: false });
-    }
     navigation.navigate('ExerciseSetup', {
       source: { kind: 'characters', characterKinds: [kind], focusId: id },
     });
+  }
+
+  function includeAndOpenSetup(): void {
+    setExcluded({ characterIds: [id], isExcluded: false }, { onSuccess: openSetup });
   }
 
   return (
@@ -111,7 +108,7 @@ export function CharacterDetailScreen({
       <ScreenFooter>
         <Button
           title={isExcluded ? 'Include and practise this' : 'Practise this'}
-          onPress={openSetup}
+          onPress={isExcluded ? includeAndOpenSetup : openSetup}
         />
       </ScreenFooter>
     </Screen>

@@ -20,7 +20,7 @@ import { useCompletedLessonIds } from '../../hooks/useProgress';
 import { formatCount } from '../../lib/format';
 import { LessonRow } from './components/LessonRow';
 
-function describeOutlook(nextLesson: Lesson | undefined): string {
+function describeNextLesson(nextLesson: Lesson | undefined): string {
   if (nextLesson === undefined) {
     return 'You have met the whole script. Review keeps it fresh.';
   }
@@ -34,7 +34,7 @@ export function CourseScreen(): ReactNode {
   const completedIds = useCompletedLessonIds() ?? [];
   const startSession = useStartSession();
   const nextLesson = findNextLesson(completedIds);
-  const outlook = useMemo(() => describeOutlook(nextLesson), [nextLesson]);
+  const nextLessonCaption = useMemo(() => describeNextLesson(nextLesson), [nextLesson]);
   const startLesson = ({ id }: Lesson): void => startSession({ kind: 'lesson', lessonId: id });
   return (
     <Screen>
@@ -43,7 +43,7 @@ export function CourseScreen(): ReactNode {
         <View className="gap-1">
           <Typography variant="display">{describeCourseProgress(completedIds)}</Typography>
           <Typography color="secondary" className="mb-3">
-            {outlook}
+            {nextLessonCaption}
           </Typography>
           <LinearProgress label="Course progress" fraction={completedIds.length / LESSONS.length} />
         </View>

@@ -7,10 +7,12 @@ import {
   leaveSession,
   practiseCharacter,
   pressControl,
+  pressNext,
   readPromptLines,
   startExercise,
 } from '../../../test/interactions';
 import { renderApp, type TestApp } from '../../../test/renderApp';
+import commonWords from '../../data/commonWords.json';
 
 async function queryRows({ services }: TestApp, sql: string) {
   return (await services.sqlDriver.openConnection()).execute(sql);
@@ -20,7 +22,7 @@ async function finishWithFirstMissed() {
   await practiseCharacter('ก', 'Recognise');
   for (let questionIndex = 0; questionIndex < 10; questionIndex++) {
     await answerChoice(questionIndex > 0);
-    await pressControl('Next');
+    await pressNext();
   }
 }
 
@@ -75,7 +77,7 @@ describe('a failed save', () => {
   test('is retried by Next', async () => {
     const { repository } = await answerWithFailingWrite();
 
-    await pressControl('Next');
+    await pressNext();
 
     expect(await repository.progress.getCharacterMastery()).toEqual({ ko_kai: 0.3 });
   });
@@ -138,14 +140,44 @@ test.each([
   expect(await repository.progress.getCharacterMastery()).toEqual({ kho_khai: 0.3 });
 });
 
-test('Tone feedback gives the rule and opens the chart', async () => {
-  await renderApp();
+describe('Tone feedback', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressControl('Start practice');
+    await startExercise('Tone');
+    await pressControl('Mid');
+  });
+
+  test('gives the rule', () => {
+    expect(screen.getByText(/^(Low|Mid|High) class \+ .+ = \w+ tone$/)).toBeOnTheScreen();
+  });
+
+  test('opens the chart', async () => {
+    await pressControl('Tone rules');
+
+    expect(screen.getByLabelText('High class + live ending: rising tone')).toBeOnTheScreen();
+  });
+});
+
+test('Next stops the sound of the answer', async () => {
+  const { services } = await renderApp();
+  await practiseCharacter('ก', 'Recognise');
+  await answerChoice(true);
+  services.audioPlayer.stopPlayback.mockClear();
+
+  await pressNext();
+
+  expect(services.audioPlayer.stopPlayback).toHaveBeenCalledTimes(1);
+});
+
+test('a word question comes from the chosen band, without hidden romanisation', async () => {
+  await renderApp({ settings: { showRomanization: false } });
   await pressControl('Start practice');
-  await startExercise('Tone');
+  await pressControl('Words', 'radio');
+  await pressControl(/^Common words/);
+  await pressControl('101–200', 'radio');
 
-  await pressControl('Mid');
-  expect(screen.getByText(/^(Low|Mid|High) class \+ .+ = \w+ tone$/)).toBeOnTheScreen();
+  await pressControl('Start');
 
-  await pressControl('Tone rules');
-  expect(screen.getByLabelText('High class + live ending: rising tone')).toBeOnTheScreen();
+  expect(commonWords.slice(100, 200).map(({ thai }) => [thai])).toContainEqual(readPromptLines());
 });

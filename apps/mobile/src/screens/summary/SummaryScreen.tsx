@@ -32,7 +32,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
   const startSession = useStartSession(session => navigation.replace('Session', { session }));
   const misses = listMisses(results);
   const correctCount = results.filter(({ answer }) => answer.isCorrect).length;
-  const correctFraction = correctCount / results.length;
+  const correctFraction = correctCount / Math.max(1, results.length);
   const repeatMisses = (): void =>
     startSession({ kind: 'repeat', questions: misses.map(miss => miss.question) });
   const closeSummary = (): void =>

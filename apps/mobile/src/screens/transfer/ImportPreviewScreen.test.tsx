@@ -68,3 +68,17 @@ test('removes its copy of the file after reading it', async () => {
 
   expect(await services.fileSystem.hasFile(file.path)).toBe(false);
 });
+
+test('reports an import that fails after the learner has left', async () => {
+  const { services } = await receiveFile(FILE_TEXT);
+  let failWrite = (_error: Error) => {};
+  jest
+    .spyOn(services.fileSystem, 'writeBase64')
+    .mockReturnValue(new Promise((_, reject) => (failWrite = reject)));
+  await pressControl('Import');
+  await pressControl('Back');
+
+  failWrite(new Error('ENOSPC'));
+
+  expect(await screen.findByText('Import failed — nothing was changed')).toBeOnTheScreen();
+});

@@ -35,5 +35,5 @@ test('the welcome does not return after Skip', async () => {
 
   await restartApp(app);
 
-  expect(screen.getByRole('tab', { name: 'Alphabet' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Alphabet' })).toBeSelected();
 });

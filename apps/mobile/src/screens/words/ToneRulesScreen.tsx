@@ -88,8 +88,8 @@ export function ToneRulesScreen(): ReactNode {
           <RuleRow key={row.condition} {...row} />
         ))}
         <Typography variant="caption" color="secondary" className="mt-3">
-          A syllable is dead if it ends in a short vowel or a k, t or p sound. Any other is live. A
-          tone mark overrides the ending.
+          A syllable is dead if it ends in a short vowel or a k, t or p sound. Any other is live,
+          including am, ai and ao. A tone mark overrides the ending.
         </Typography>
       </ScreenBody>
     </Screen>

@@ -114,6 +114,20 @@ describe('a new word', () => {
       expect(app.services.recorder.stopRecording).toHaveBeenCalledTimes(1);
     });
 
+    test('keeps the recording when Save follows Stop before the recorder has finished', async () => {
+      let finishStop = () => {};
+      app.services.recorder.stopRecording.mockReturnValue(
+        new Promise<void>(resolve => (finishStop = resolve)),
+      );
+
+      await pressControl('Stop recording');
+      await pressControl('Save');
+      finishStop();
+      await flushUpdates();
+
+      expect(screen.getByRole('button', { name: 'Play ชะนี' })).toBeOnTheScreen();
+    });
+
     test('is saved with the recording so far', async () => {
       await pressControl('Save');
       await pressControl('Play ชะนี');
@@ -152,6 +166,16 @@ describe('an own word', () => {
 
     expect(screen.getByText('coconut pancakes')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Play ขนมครก' })).not.toBeOnTheScreen();
+  });
+
+  test('stops playing when it is deleted', async () => {
+    await pressControl('Play recording');
+    app.services.audioPlayer.stopPlayback.mockClear();
+
+    await pressControl('Delete word');
+    await pressControl('Delete');
+
+    expect(app.services.audioPlayer.stopPlayback).toHaveBeenCalledTimes(1);
   });
 
   test('leaves its collection when it is deleted', async () => {

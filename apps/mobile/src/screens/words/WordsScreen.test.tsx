@@ -56,7 +56,7 @@ describe('the detail of a built-in word', () => {
   });
 
   test('opens the detail of one of its letters', async () => {
-    await pressControl('ข, k, First consonant');
+    await pressControl('ข, k, First consonant, High class');
 
     expect(screen.getByText('kɔ̌ɔ kài · egg')).toBeOnTheScreen();
   });
@@ -73,4 +73,23 @@ test('the detail of an own word labels its reading as worked out', async () => {
   await pressControl(/^ข้าวซอย, .*curry noodles/);
 
   expect(screen.getByText(/^Worked out from the spelling/)).toBeOnTheScreen();
+});
+
+describe('with the romanisation hidden', () => {
+  beforeEach(async () => {
+    await pressControl('Settings');
+    await pressControl('Show romanisation', 'switch');
+    await pressControl('Back');
+    await fillField('Search words', 'ข้าว');
+  });
+
+  test('a row omits it', () => {
+    expect(screen.getByRole('button', { name: /^ข้าว, / })).toHaveTextContent('ข้าวrice');
+  });
+
+  test('the detail omits it', async () => {
+    await pressControl(/^ข้าว, /);
+
+    expect(screen.queryByText('kâao')).not.toBeOnTheScreen();
+  });
 });

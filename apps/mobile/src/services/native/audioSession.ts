@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
 
 /** iOS has one audio session category, which the player, the recorder and speech all change. */
@@ -11,6 +12,7 @@ export interface AudioSession {
  */
 export function selectPlaybackCategory(session: AudioSession): void {
   if (!session.isRecording) {
-    Sound.setCategory('Playback', false);
+    // Without mixing, Android takes the audio focus for good and the learner's music stays paused.
+    Sound.setCategory('Playback', Platform.OS === 'android');
   }
 }

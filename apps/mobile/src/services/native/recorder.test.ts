@@ -9,6 +9,7 @@ jest.mock('react-native-sound', () => ({ setCategory: jest.fn() }));
 jest.mock('react-native-nitro-sound', () => ({
   startRecorder: jest.fn(async (path: string) => `file://${path}`),
   stopRecorder: jest.fn(async () => 'file:///cache/recording.m4a'),
+  setSubscriptionDuration: jest.fn(),
   addRecordBackListener: jest.fn(),
   removeRecordBackListener: jest.fn(),
 }));

@@ -4,6 +4,8 @@ import { createSerialQueue } from '../../lib/serialQueue';
 import type { Recorder } from '../types';
 import { selectPlaybackCategory, type AudioSession } from './audioSession';
 
+const PROGRESS_INTERVAL_SECONDS = 0.1;
+
 /** `low` is mono AAC at 64 kbit/s. iOS release builds can corrupt any settings object. */
 function getRecorderSettings(): AudioSet | undefined {
   return Platform.OS === 'android' ? { AudioQuality: 'low' } : undefined;
@@ -25,6 +27,7 @@ export function createRecorder(session: AudioSession): Recorder {
     }
     session.isRecording = true;
     try {
+      NitroSound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
       NitroSound.addRecordBackListener(({ currentPosition }) => onProgress(currentPosition));
       await NitroSound.startRecorder(path, getRecorderSettings());
     } catch (error) {

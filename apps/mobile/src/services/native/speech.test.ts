@@ -16,6 +16,7 @@ jest.mock('@mhpdev/react-native-speech', () => {
     getAvailableVoices: jest.fn(),
     speak: jest.fn(async () => 'utterance-1'),
     stop: jest.fn(async () => undefined),
+    isSpeaking: jest.fn(async () => false),
     onFinish: createSubscriber('finish'),
     onStopped: createSubscriber('stopped'),
     onError: createSubscriber('error'),
@@ -136,4 +137,16 @@ test('does not speak when it is stopped during the voice lookup', async () => {
   await result;
 
   expect(library.speak).not.toHaveBeenCalled();
+});
+
+test('does not speak until the engine has stopped', async () => {
+  library.isSpeaking.mockResolvedValueOnce(true);
+  const spokenText = new Promise(resolve =>
+    library.speak.mockImplementationOnce(async text => resolve(text)),
+  );
+
+  await startSpeaking();
+
+  expect(library.speak).not.toHaveBeenCalled();
+  expect(await spokenText).toBe('ไก่');
 });

@@ -8,6 +8,9 @@ import type { AudioSession } from './audioSession';
 const ANDROID_SPEECH_RATE = 0.8;
 const IOS_SPEECH_RATE = 0.42;
 
+const POLL_INTERVAL_MILLISECONDS = 25;
+const MAXIMUM_POLL_COUNT = 20;
+
 /** The name is the library's only indication that an Android voice sends text to a server. */
 const NETWORK_VOICE_PATTERN = /network/i;
 
@@ -15,6 +18,16 @@ async function findThaiVoiceId(): Promise<string | undefined> {
   const voices = await Synthesizer.getAvailableVoices('th');
   const localVoices = voices.filter(({ name }) => !NETWORK_VOICE_PATTERN.test(name));
   return (localVoices.find(({ quality }) => quality === 'Enhanced') ?? localVoices[0])?.identifier;
+}
+
+/** Android queues an utterance that arrives while the engine is stopping, and never starts it. */
+async function waitUntilIdle(): Promise<void> {
+  for (let pollCount = 0; await Synthesizer.isSpeaking(); pollCount++) {
+    if (pollCount === MAXIMUM_POLL_COUNT) {
+      throw new Error('The speech engine did not stop.');
+    }
+    await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MILLISECONDS));
+  }
 }
 
 function speakUtterance(text: string, options: VoiceOptions, signal: AbortSignal): Promise<void> {
@@ -49,6 +62,7 @@ export function createSpeech(session: AudioSession): Speech {
       const { signal } = controller;
 
       const voice = await findThaiVoiceId();
+      await waitUntilIdle();
       if (signal.aborted) {
         return;
       }

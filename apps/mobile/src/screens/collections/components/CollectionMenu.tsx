@@ -3,7 +3,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { ActionRow } from '../../../components/Row';
@@ -42,6 +42,13 @@ export function CollectionMenu({
     export: 'Export collection',
     delete: `Delete “${collection.name}”?`,
   };
+
+  // The learner may have closed the sheet before the export failed.
+  useEffect(() => {
+    if (exportCollection.error) {
+      setPage('export');
+    }
+  }, [exportCollection.error]);
 
   function openSetup(): void {
     closeSheet();

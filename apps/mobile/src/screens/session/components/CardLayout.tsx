@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../../components/Button';
+
 import { ScreenBody, ScreenFooter } from '../../../components/Screen';
 import { Typography } from '../../../components/Typography';
+import { NextButton } from './NextButton';
 
 interface CardLayoutProps extends PropsWithChildren {
   label: string;
@@ -22,7 +23,7 @@ export function CardLayout({ label, onNext, children }: CardLayoutProps): ReactN
         {children}
       </ScreenBody>
       <ScreenFooter>
-        <Button title="Next" onPress={onNext} />
+        <NextButton onPress={onNext} />
       </ScreenFooter>
     </View>
   );

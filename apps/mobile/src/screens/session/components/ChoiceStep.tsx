@@ -43,7 +43,7 @@ export function ChoiceStep({
         <FeedbackPanel
           isCorrect={answer.isCorrect}
           announcement={`The answer is ${correctLabel}`}
-          link={<ReadingAid item={item} exerciseType={exerciseType} />}
+          link={<ReadingAid item={item} />}
           onNext={onNext}
         >
           {exerciseType === 'tone' && item.itemType === 'word' ? (

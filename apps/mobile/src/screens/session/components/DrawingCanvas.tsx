@@ -41,6 +41,8 @@ interface DrawingCanvasProps {
   /** Null while the learner is drawing. */
   grade: DrawingGrade | null;
   onStrokeEnd: (stroke: Stroke) => void;
+  /** A screen reader intercepts strokes, so it gets an action to move on without drawing. */
+  onSkip: () => void;
 }
 
 export function DrawingCanvas({
@@ -50,6 +52,7 @@ export function DrawingCanvas({
   strokes,
   grade,
   onStrokeEnd,
+  onSkip,
 }: DrawingCanvasProps): ReactNode {
   const palette = usePalette();
   const { gesture, activePath } = useInkGesture({
@@ -67,6 +70,8 @@ export function DrawingCanvas({
         accessible
         role="img"
         aria-label="Drawing canvas"
+        accessibilityActions={[{ name: 'skip', label: 'Skip this question' }]}
+        onAccessibilityAction={onSkip}
         collapsable={false}
         className="overflow-hidden rounded-card border border-line bg-surface"
         style={{ width: size, height: size }}

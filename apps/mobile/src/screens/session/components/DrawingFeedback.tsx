@@ -22,7 +22,7 @@ export function DrawingFeedback({
   isCorrect,
   onNext,
 }: DrawingFeedbackProps): ReactNode {
-  const { item, exerciseType } = question;
+  const { item } = question;
   const reviewedGlyph = drawing.gradedGlyphs[drawing.glyphIndex];
   const advice = describeGrade(reviewedGlyph);
   return (
@@ -30,7 +30,7 @@ export function DrawingFeedback({
       isCorrect={isCorrect}
       title={isCorrect ? describePass(drawing.gradedGlyphs) : undefined}
       announcement={advice ?? item.thai}
-      link={<ReadingAid item={item} exerciseType={exerciseType} />}
+      link={<ReadingAid item={item} />}
       onNext={onNext}
     >
       {advice === null ? (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildWordInput } from '../../../../test/fixtures/storeFixtures';
 import {
   createTouchSender,
@@ -76,6 +76,13 @@ describe('the canvas', () => {
     await pressControl('Undo stroke');
 
     expect(await submitStrokes()).toEqual([[START]]);
+  });
+
+  test('offers a screen reader an action that skips the question', async () => {
+    fireEvent(screen.getByLabelText('Drawing canvas'), 'accessibilityAction');
+    await flushUpdates();
+
+    expect(screen.getByText('2 / 10')).toBeOnTheScreen();
   });
 
   test('removes every stroke with Clear', async () => {

@@ -81,6 +81,7 @@ export function DrawingStep({
             glyph={glyphs[glyphIndex]}
             mode={question.exerciseType}
             size={canvasSize}
+            onSkip={onNext}
             strokes={(reviewedGlyph ?? drawing).strokes}
             grade={reviewedGlyph?.grade ?? null}
             onStrokeEnd={stroke => setStrokes(strokes => [...strokes, stroke])}

@@ -1,16 +1,16 @@
 import { clsx } from 'clsx';
-import clamp from 'lodash/clamp';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../../components/Button';
 import { FadeIn } from '../../../components/FadeIn';
 import { Icon } from '../../../components/Icon';
 import { Typography } from '../../../components/Typography';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useServices } from '../../../services/ServicesContext';
-import { MAXIMUM_FONT_SCALE } from '../../../theme/tokens';
+import { useFontScale } from '../../../theme/ThemeProvider';
+import { NextButton } from './NextButton';
 
 const PANEL_HEIGHT = 196;
 const SHORT_TITLE_LENGTH = 12;
@@ -18,8 +18,7 @@ const PANEL_POSITION: ViewStyle = { position: 'absolute', left: 0, right: 0, bot
 
 /** The height that a question leaves free, so that the panel neither covers nor moves its content. */
 export function useFeedbackHeight(): number {
-  const fontScale = clamp(useWindowDimensions().fontScale, 1, MAXIMUM_FONT_SCALE);
-  return PANEL_HEIGHT * fontScale + useSafeAreaInsets().bottom;
+  return PANEL_HEIGHT * useFontScale() + useSafeAreaInsets().bottom;
 }
 
 interface FeedbackPanelProps extends PropsWithChildren {
@@ -48,9 +47,7 @@ export function FeedbackPanel({
     haptics.playEffect(isCorrect ? 'success' : 'error');
   }, [haptics, isCorrect]);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${announcement}`);
-  }, [title, announcement]);
+  useAnnouncement(`${title}. ${announcement}`);
 
   return (
     <FadeIn offsetY={24} style={PANEL_POSITION}>
@@ -74,12 +71,9 @@ export function FeedbackPanel({
           {link}
         </View>
         <View className="min-h-14 flex-row items-center gap-3">{children}</View>
-        <Button
-          title="Next"
-          variant={isCorrect ? 'primary' : 'inverse'}
-          onPress={onNext}
-          className="mb-3 mt-2.5"
-        />
+        <View className="mb-3 mt-2.5">
+          <NextButton variant={isCorrect ? 'primary' : 'inverse'} onPress={onNext} />
+        </View>
       </View>
     </FadeIn>
   );

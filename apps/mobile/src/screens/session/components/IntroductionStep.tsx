@@ -8,6 +8,7 @@ import { CharacterCard } from '../../../components/characters/CharacterCard';
 import { Icon } from '../../../components/Icon';
 import { Typography } from '../../../components/Typography';
 import { getWritingHint } from '../../../data/strokes/writingHints';
+import { getDefinition } from '../../../domain/practice/items';
 import { getItemNoun } from '../../../domain/practice/labels';
 import type { Introduction } from '../../../domain/practice/steps';
 import { CardLayout } from './CardLayout';
@@ -25,7 +26,7 @@ export function IntroductionStep({
   item,
   onNext,
 }: Pick<Introduction, 'item'> & { onNext: () => void }): ReactNode {
-  const { soundHint, memoryAid } = item.itemType === 'character' ? item.character : item.sign;
+  const { soundHint, memoryAid } = getDefinition(item);
   return (
     <CardLayout label={`New ${getItemNoun(item)}`} onNext={onNext}>
       <CharacterCard item={item} showsRomanization guideClassName="mb-1 max-h-80 min-h-48 grow" />

@@ -2,13 +2,15 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Glyph } from '../../../components/characters/Glyph';
 import { Picture } from '../../../components/Picture';
+import { PressableSurface } from '../../../components/PressableSurface';
 import { ToneContour } from '../../../components/reading/ToneContour';
 import { SpeakerButton } from '../../../components/SpeakerButton';
 import { Typography } from '../../../components/Typography';
-import type { Item, WordItem } from '../../../domain/practice/items';
+import { getDefinition, type Item, type WordItem } from '../../../domain/practice/items';
 import { describeToneRule } from '../../../domain/reading/labels';
 import { readWord } from '../../../domain/reading/readWord';
 import { useSetting } from '../../../hooks/useSettings';
+import { useStackNavigation } from '../../../navigation/routes';
 
 export function AnswerTile({ children }: PropsWithChildren): ReactNode {
   return (
@@ -44,7 +46,7 @@ export function ItemAnswer({ item }: { item: Item }): ReactNode {
       </>
     );
   }
-  const { soundHint } = item.itemType === 'character' ? item.character : item.sign;
+  const { soundHint } = getDefinition(item);
   const pictureName = item.itemType === 'character' ? item.character.pictureName : null;
   return (
     <>
@@ -65,6 +67,7 @@ export function ItemAnswer({ item }: { item: Item }): ReactNode {
 }
 
 export function ToneAnswer({ item }: { item: WordItem }): ReactNode {
+  const navigation = useStackNavigation();
   const reading = readWord(item.word);
   if (reading === null) {
     return <ItemAnswer item={item} />;
@@ -76,9 +79,14 @@ export function ToneAnswer({ item }: { item: WordItem }): ReactNode {
       : `${reading.romanization}, going by the spelling`;
   return (
     <>
-      <AnswerTile>
-        <ToneContour tone={tone} width={40} />
-      </AnswerTile>
+      <PressableSurface label="Tone rules" onPress={() => navigation.navigate('ToneRules')}>
+        <AnswerTile>
+          <ToneContour tone={tone} width={32} />
+          <Typography variant="badge" color="secondary">
+            Rules
+          </Typography>
+        </AnswerTile>
+      </PressableSurface>
       <AnswerText title={title} caption={`${describeToneRule(toneRule)} = ${tone} tone`} />
       <SpeakerButton item={item} label="Play answer" autoplays isPlain />
     </>

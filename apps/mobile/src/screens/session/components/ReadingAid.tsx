@@ -4,26 +4,13 @@ import { WordExplanation } from '../../../components/reading/WordExplanation';
 import { Sheet } from '../../../components/Sheet';
 import { TextLink } from '../../../components/TextLink';
 import type { Item } from '../../../domain/practice/items';
-import type { ExerciseType } from '../../../domain/progress/types';
-import { useStackNavigation } from '../../../navigation/routes';
-
-interface ReadingAidProps {
-  item: Item;
-  exerciseType: ExerciseType;
-}
 
 /** What helps to read `item`: a consonant's class, or a link to a word's explanation. */
-export function ReadingAid({ item, exerciseType }: ReadingAidProps): ReactNode {
-  const navigation = useStackNavigation();
+export function ReadingAid({ item }: { item: Item }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   if (item.itemType !== 'word') {
     return (
       item.itemType === 'character' && <ClassBadge consonantClass={item.character.consonantClass} />
-    );
-  }
-  if (exerciseType === 'tone') {
-    return (
-      <TextLink title="Tone rules" hasChevron onPress={() => navigation.navigate('ToneRules')} />
     );
   }
   return (

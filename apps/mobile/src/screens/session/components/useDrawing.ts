@@ -2,11 +2,12 @@ import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
 import type { Stroke } from '../../../data/strokes/types';
 import { gradeDrawing, prepareGrader } from '../../../domain/handwriting/gradeDrawing';
 import { toDrawingAnswer, type Answer } from '../../../domain/practice/answers';
-import { findNoteworthyIndex, type GradedGlyph } from '../../../domain/practice/drawingFeedback';
+import { findInitialReviewIndex, type GradedGlyph } from '../../../domain/practice/drawingFeedback';
 import { listGlyphsToDraw } from '../../../domain/practice/eligibility';
 import type { DrawingQuestion } from '../../../domain/practice/steps';
 import { useSetting } from '../../../hooks/useSettings';
-import { DURATIONS } from '../../../theme/tokens';
+
+const GRADER_PRELOAD_DELAY_MILLISECONDS = 500;
 
 export interface DrawingState {
   /** One glyph for a character; one for each code point of a word. */
@@ -34,7 +35,7 @@ export function useDrawing(
 
   // The grader's first use is slow, so it happens once the canvas is visible and not on Submit.
   useEffect(() => {
-    const timer = setTimeout(prepareGrader, DURATIONS.progress);
+    const timer = setTimeout(prepareGrader, GRADER_PRELOAD_DELAY_MILLISECONDS);
     return () => clearTimeout(timer);
   }, []);
 
@@ -47,7 +48,7 @@ export function useDrawing(
     if (allGraded.length < glyphs.length) {
       setGlyphIndex(allGraded.length);
     } else {
-      setGlyphIndex(findNoteworthyIndex(allGraded));
+      setGlyphIndex(findInitialReviewIndex(allGraded));
       onAnswer(
         toDrawingAnswer(
           item,

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { LinkRow } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { useMicrophone } from '../../../hooks/useMicrophone';
 import { useHasThaiVoice } from '../../../hooks/usePronunciation';
-import { useMicrophoneStatus } from '../../../hooks/useRecording';
 import { useSetting, useUpdateSettings } from '../../../hooks/useSettings';
 import { useServices } from '../../../services/ServicesContext';
 import type { PermissionStatus } from '../../../services/types';
 
 const STATUS_LABELS: Record<PermissionStatus, string> = {
   granted: 'Allowed',
-  denied: 'Not allowed',
+  denied: 'Not allowed yet',
   blocked: 'Not allowed',
   unavailable: 'Not available',
 };
@@ -20,8 +20,14 @@ export function SoundSettings(): ReactNode {
   const autoplayAudio = useSetting('autoplayAudio');
   const prefersPhoneVoice = useSetting('prefersPhoneVoice');
   const hasThaiVoice = useHasThaiVoice();
-  const microphoneStatus = useMicrophoneStatus();
+  const { status, requestAccess } = useMicrophone();
   const updateSettings = useUpdateSettings();
+  async function changeMicrophoneAccess(): Promise<void> {
+    if (status !== 'denied' || (await requestAccess()) === 'blocked') {
+      await microphonePermission.openSystemSettings();
+    }
+  }
+
   return (
     <Section title="Sound">
       <SwitchRow
@@ -41,8 +47,8 @@ export function SoundSettings(): ReactNode {
       />
       <LinkRow
         title="Microphone"
-        value={microphoneStatus && STATUS_LABELS[microphoneStatus]}
-        onPress={microphonePermission.openSystemSettings}
+        value={status && STATUS_LABELS[status]}
+        onPress={changeMicrophoneAccess}
       />
     </Section>
   );

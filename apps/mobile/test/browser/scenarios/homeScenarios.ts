@@ -1,6 +1,6 @@
-import type { Scene } from './scene';
+import type { Scenario } from './scenario';
 
-export const HOME_SCENES: Record<string, Scene> = {
+export const HOME_SCENARIOS: Record<string, Scenario> = {
   'first-launch': async (app, inspectState) => {
     await app.launchApp('empty');
     await inspectState('welcome');
@@ -78,11 +78,15 @@ export const HOME_SCENES: Record<string, Scene> = {
     await inspectState('readable-words-empty');
   },
 
-  'startup-failure': async (app, inspectState) => {
-    await app.launchApp('empty');
+  'database-failure': async (app, inspectState) => {
+    await app.launchAtHome();
+    await app.getControl(/^Continue/).waitFor();
     await app.setPreviewOptions({ isDatabaseFailing: true });
+    await app.tapControl('Start practice');
+    await app.getText('Something went wrong').waitFor();
+    await inspectState('screen');
     await app.page.reload();
     await app.getControl('Try again').waitFor();
-    await inspectState('error');
+    await inspectState('startup');
   },
 };

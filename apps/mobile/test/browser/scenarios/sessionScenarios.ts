@@ -1,8 +1,8 @@
 import { getStrokeTemplate } from '../../../src/data/strokes';
 import { truncateStrokes } from '../../../src/domain/handwriting/geometry';
-import type { Scene } from './scene';
+import type { Scenario } from './scenario';
 
-export const SESSION_SCENES: Record<string, Scene> = {
+export const SESSION_SCENARIOS: Record<string, Scenario> = {
   choices: async (app, inspectState) => {
     await app.launchAtHome();
     for (const exerciseLabel of ['Reverse', 'Class', 'Tone', 'Fonts']) {

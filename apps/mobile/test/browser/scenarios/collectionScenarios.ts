@@ -1,6 +1,6 @@
 import type { PreviewOptions } from '../../../dev/preview/previewOptions';
 import type { AppDriver } from '../appDriver';
-import { createFileText, type Scene } from './scene';
+import { createFileText, type Scenario } from './scenario';
 
 async function reopenCatalogue(app: AppDriver, options: PreviewOptions) {
   await app.tapControl('Back');
@@ -8,7 +8,7 @@ async function reopenCatalogue(app: AppDriver, options: PreviewOptions) {
   await app.tapControl('Get collections');
 }
 
-export const COLLECTION_SCENES: Record<string, Scene> = {
+export const COLLECTION_SCENARIOS: Record<string, Scenario> = {
   collections: async (app, inspectState) => {
     await app.launchAtHome();
     await app.tapControl('Collections', 'tab');
@@ -35,6 +35,11 @@ export const COLLECTION_SCENES: Record<string, Scene> = {
     await app.tapControl('Rename');
     await inspectState('rename-sheet');
     await app.tapControl('Close');
+    await app.tapControl('Actions for Food');
+    await app.setPreviewOptions({ isDatabasePaused: true });
+    await app.tapControl('Export');
+    await inspectState('exporting');
+    await app.tapControl('Close');
     await app.importFile('hello');
     await inspectState('import-invalid');
     await app.tapControl('Go back');
@@ -44,6 +49,8 @@ export const COLLECTION_SCENES: Record<string, Scene> = {
         { thai: 'ขนมครก', meaning: 'coconut pancakes' },
       ]),
     );
+    await inspectState('import-reading');
+    await app.setPreviewOptions({ isDatabasePaused: false });
     await app.tapControl('Merge into existing', 'radio');
     await inspectState('import-merge');
     await app.tapControl('Import');

@@ -1,7 +1,7 @@
 import type { AppDriver } from '../appDriver';
 
 /** A walk through some screens, which calls `inspectState` at each state of interest. */
-export type Scene = (
+export type Scenario = (
   app: AppDriver,
   inspectState: (stateName: string) => Promise<void>,
 ) => Promise<void>;

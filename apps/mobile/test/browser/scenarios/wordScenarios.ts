@@ -1,6 +1,6 @@
-import { createFileText, LONGEST_MEANING, LONGEST_THAI, type Scene } from './scene';
+import { createFileText, LONGEST_MEANING, LONGEST_THAI, type Scenario } from './scenario';
 
-export const WORD_SCENES: Record<string, Scene> = {
+export const WORD_SCENARIOS: Record<string, Scenario> = {
   words: async (app, inspectState) => {
     await app.launchApp('sample');
     await app.tapControl('Words', 'tab');
@@ -58,6 +58,22 @@ export const WORD_SCENES: Record<string, Scene> = {
     await inspectState('recorded-duplicate');
     await app.tapControl('Back');
     await inspectState('discard-sheet');
+  },
+
+  'own-word': async (app, inspectState) => {
+    await app.launchApp('sample');
+    await app.tapControl('Words', 'tab');
+    await app.tapControl(/^ตลาดน้ำ, /);
+    await inspectState('detail');
+    await app.tapControl('Edit');
+    await app.page.evaluate(() => {
+      navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Device busy'));
+    });
+    await app.tapControl('Record');
+    await app.getControl('Delete word').scrollIntoViewIfNeeded();
+    await inspectState('recording-failed');
+    await app.tapControl('Delete word');
+    await inspectState('delete-sheet');
   },
 
   'longest-text': async (app, inspectState) => {
