@@ -19,7 +19,7 @@ const PREDICATE_BY_CONCEPT_ID: Record<string, (syllable: Syllable) => boolean> =
   'leading-ho': ({ initial }) => initial.role === 'leadingHo',
   'variable-vowels': ({ vowel }) => ['◌ว◌', '◌ือ'].includes(vowel.form),
   clusters: ({ initial }) => initial.role === 'trueCluster',
-  'unwritten-o': ({ vowel }) => vowel.isUnwritten && vowel.sound === 'o',
+  'unwritten-o': ({ vowel }) => vowel.isUnwritten && vowel.sound !== 'a',
   'leading-o': ({ initial }) => initial.role === 'leadingO',
   'unwritten-a': ({ vowel }) => vowel.isUnwritten && vowel.sound === 'a',
   'carried-class': ({ classCarriedFrom }) => classCarriedFrom !== null,
@@ -32,8 +32,7 @@ const PREDICATE_BY_CONCEPT_ID: Record<string, (syllable: Syllable) => boolean> =
   'double-ro': ({ vowel }) => vowel.form.includes('รร'),
   'vowel-rue': ({ vowel }) => vowel.form === 'ฤ',
   'false-clusters': ({ initial }) => initial.role === 'falseCluster',
-  'irregular-words': ({ irregularities, vowel }) =>
-    irregularities.length > 0 || (vowel.isUnwritten && vowel.glyph === '◌อ'),
+  'irregular-words': ({ irregularities }) => irregularities.length > 0,
 };
 
 /** Returns the ids of the concepts that a learner needs to derive the pronunciation of `word`. */

@@ -75,3 +75,13 @@ test('a review after a year away has the ordinary length of 20', async () => {
 
   expect(await learner.playSession({ kind: 'review' })).toHaveLength(20);
 });
+
+test('a flawless first lesson masters its four characters', async () => {
+  const learner = await createLearner(0);
+
+  await learner.playSession({ kind: 'lesson', lessonId: 'first-words' });
+
+  expect(
+    Object.values(await learner.progress.getCharacterMastery()).filter(isMastered),
+  ).toHaveLength(4);
+});

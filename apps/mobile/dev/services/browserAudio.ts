@@ -1,7 +1,7 @@
 import type { AudioPlayer, FileSystem, Speech } from '../../src/services/types';
 import { readDataUrl } from './blobs';
 
-/** Inlined, so that the character clips play offline as they do on a phone. */
+/** Inlined, so that the bundled clips play offline as they do on a phone. */
 const BUNDLED_CLIP_URLS = import.meta.glob<string>('../../assets/audio/*.m4a', {
   query: '?inline',
   import: 'default',

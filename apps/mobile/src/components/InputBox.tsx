@@ -1,3 +1,4 @@
+import { isThaiText } from '@akson/thai';
 import { clsx } from 'clsx';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
@@ -9,10 +10,10 @@ import {
   THAI_LINE_HEIGHT_RATIO,
 } from '../theme/tokens';
 
-function getFontStyle(isThai: boolean, fontScale: number): TextStyle {
+function getFontStyle(isThai: boolean, text: string, fontScale: number): TextStyle {
   if (!isThai) {
     return {
-      fontFamily: FONT_FAMILIES.regular,
+      fontFamily: FONT_FAMILIES[text.trim() && isThaiText(text) ? 'school' : 'regular'],
       fontSize: TEXT_STYLES.heading.fontSize * fontScale,
     };
   }
@@ -74,7 +75,7 @@ export function InputBox({
           'min-h-target min-w-0 flex-1 pl-0 pr-3 text-primary',
           isThai ? 'py-1' : 'py-3',
         )}
-        style={{ ...NO_OUTLINE, ...getFontStyle(isThai, fontScale) }}
+        style={{ ...NO_OUTLINE, ...getFontStyle(isThai, inputProps.value ?? '', fontScale) }}
         {...inputProps}
       />
       {trailing}

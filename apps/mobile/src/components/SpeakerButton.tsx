@@ -1,11 +1,11 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
-import type { Item } from '../domain/practice/items';
+import type { Pronounceable } from '../hooks/toUtterance';
 import { usePronunciation } from '../hooks/usePronunciation';
 import { IconButton } from './IconButton';
 
 interface SpeakerButtonProps {
-  item: Item;
+  item: Pronounceable;
   label?: string;
   autoplays?: boolean;
   /** True for the bare icon that rows use. */

@@ -6,7 +6,7 @@ import { DURATIONS, FLOATING_SHADOW } from '../theme/tokens';
 import { FadeIn } from './FadeIn';
 import { Typography } from './Typography';
 
-/** Shows toasts at the top of the window, where neither the keyboard nor a sheet covers them. */
+/** Shows toasts under the header, clear of the keyboard and of a sheet's panel. */
 export function ToastHost({ children }: PropsWithChildren): ReactNode {
   const insets = useSafeAreaInsets();
   // An object, so that showing the same message again restarts the timer.
@@ -30,12 +30,12 @@ export function ToastHost({ children }: PropsWithChildren): ReactNode {
       {children}
       {toast && (
         <View
-          className="pointer-events-none absolute inset-x-0 px-3 pt-0.5"
+          className="pointer-events-none absolute inset-x-0 px-gutter pt-14"
           style={{ top: insets.top }}
         >
           <FadeIn offsetY={-12}>
             <View
-              className="min-h-button w-full max-w-content justify-center self-center rounded-control bg-inverse px-4 py-2"
+              className="min-h-12 w-full max-w-content justify-center self-center rounded-control bg-inverse px-4 py-2"
               style={FLOATING_SHADOW}
             >
               <Typography variant="control" color="on-inverse">

@@ -2,10 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import noop from 'lodash/noop';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
-import type { Item } from '../domain/practice/items';
 import { createRequiredContext } from '../lib/createRequiredContext';
 import type { PlayUtterance, Utterance } from '../services/pronouncer';
 import { useServices } from '../services/ServicesContext';
+import { toUtterance, type Pronounceable } from './toUtterance';
 import { useRepository } from './useRepository';
 import { useSetting } from './useSettings';
 import { useToast } from './useToast';
@@ -59,34 +59,11 @@ export function usePlayer(): Player {
   };
 }
 
-function toUtterance(item: Item, usesPhoneVoice: boolean): Utterance | null {
-  switch (item.itemType) {
-    case 'sign':
-      return null;
-    case 'character': {
-      const { spokenThai, audioAsset } = item.character;
-      return {
-        text: spokenThai,
-        clip: { kind: 'bundled', fileName: audioAsset },
-        allowsPhoneVoice: usesPhoneVoice,
-      };
-    }
-    case 'word': {
-      const { thai, audioPath, audioSource } = item.word;
-      if (audioPath === null) {
-        return usesPhoneVoice ? { text: thai, clip: null, allowsPhoneVoice: true } : null;
-      }
-      const allowsPhoneVoice = usesPhoneVoice && audioSource === 'catalogueSynthetic';
-      return { text: thai, clip: { kind: 'file', path: audioPath }, allowsPhoneVoice };
-    }
-  }
-}
-
 /**
  * Returns a function that pronounces `item`, or null if nothing can. With `autoplays`, it also
  * pronounces the item on mount, subject to the autoplay setting.
  */
-export function usePronunciation(item: Item, autoplays: boolean): (() => void) | null {
+export function usePronunciation(item: Pronounceable, autoplays: boolean): (() => void) | null {
   const { playUtterance } = usePlayer();
   const hasThaiVoice = useHasThaiVoice();
   const prefersPhoneVoice = useSetting('prefersPhoneVoice');

@@ -24,7 +24,7 @@ export type StackRoutes = {
   Session: { session: Session };
   Summary: { request: SessionRequest; results: Result[] };
   WordDetail: { wordId: string };
-  WordEditor: { wordId?: string; collectionId?: string } | undefined;
+  WordEditor: { wordId?: string; collectionId?: string; searchQuery?: string } | undefined;
   ToneRules: undefined;
   CollectionDetail: { collectionId: string };
   AddWords: { collectionId: string };

@@ -26,7 +26,7 @@ test('a beginner goes from a fresh install through lesson 1 by touch', async ({ 
     await app.goToNextStep();
   }
 
-  await expect(app.getControl('Score: 21 of 21', 'img')).toBeVisible();
+  await expect(app.getControl('Score: 26 of 26', 'img')).toBeVisible();
   await app.tapControl('Done');
   await expect(app.getText('1 of 24 lessons done')).toBeVisible();
 });

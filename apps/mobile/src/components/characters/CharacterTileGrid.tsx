@@ -17,6 +17,7 @@ const APPEARANCES = {
   none: { className: 'bg-muted', color: 'secondary' },
   subtle: { className: 'bg-brand-subtle', color: 'primary' },
   medium: { className: 'bg-brand-muted', color: 'primary' },
+  outlined: { className: 'border-2 border-brand', color: 'primary' },
   strong: { className: 'bg-brand', color: 'on-brand' },
 } as const;
 

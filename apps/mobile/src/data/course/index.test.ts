@@ -1,6 +1,6 @@
 import { analyzeWord, romanizeWord } from '@akson/thai';
 import difference from 'lodash/difference';
-import { CHARACTERS } from '../characters';
+import { CHARACTERS, findCharacterByGlyph } from '../characters';
 import commonWords from '../commonWords.json';
 import { getConcept, getLesson, LESSONS } from './index';
 
@@ -80,7 +80,7 @@ describe('getConcept', () => {
 
   test('the example words follow the reading rules, except those of irregular-words', () => {
     const wordExamples = CONCEPTS.flatMap(({ examples }) => examples).filter(
-      ({ thai }) => !/[๐-๙]/.test(thai),
+      ({ thai }) => !findCharacterByGlyph(thai) && !/[๐-๙]/.test(thai),
     );
 
     const irregularExamples = wordExamples.filter(({ thai, romanization }) => {

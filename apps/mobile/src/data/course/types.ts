@@ -32,6 +32,8 @@ interface ConceptCheck {
 /** A reading rule, presented as one card and one question. */
 export interface Concept {
   id: string;
+  /** True for a card that opens its lesson, because the glyphs make no sense without it. */
+  isOpening?: boolean;
   title: string;
   explanation: string;
   examples: ConceptExample[];

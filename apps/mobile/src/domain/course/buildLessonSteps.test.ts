@@ -74,8 +74,10 @@ test('lesson 1 ends with reading three words and writing one', () => {
   ]);
 });
 
-test('a lesson whose characters are all excluded keeps its card and its words', () => {
+test('a lesson whose characters are all excluded keeps its cards and its words', () => {
   expect(buildSteps(LESSONS[0], ALL_IDS).map(({ kind }) => kind)).toEqual([
+    'concept',
+    'conceptCheck',
     'concept',
     'conceptCheck',
     'choice',

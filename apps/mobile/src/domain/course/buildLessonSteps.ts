@@ -1,7 +1,8 @@
 import chunk from 'lodash/chunk';
+import partition from 'lodash/partition';
 import { findSign } from '../../data/characters';
 import { getConcept } from '../../data/course';
-import type { Lesson } from '../../data/course/types';
+import type { Concept, Lesson } from '../../data/course/types';
 import { shuffleItems } from '../../lib/random';
 import { buildQuestion, buildReadingQuestion } from '../practice/buildQuestion';
 import type { QuestionContext } from '../practice/distractors';
@@ -71,6 +72,10 @@ function buildCharacterSteps(
       buildChoiceStep(item, 'reverse', introducedCharacters, context),
     ),
     listCharacters(newItems).map(item => buildQuestion(item, 'free', context)),
+    // A fifth correct answer is the first that can master a character.
+    listCharacters(newItems).map(item =>
+      buildChoiceStep(item, 'recognise', introducedCharacters, context),
+    ),
   ];
   return recallRounds.reduce(
     (allSteps, round) => appendShuffledRound(allSteps, round, context.getRandomNumber),
@@ -78,8 +83,7 @@ function buildCharacterSteps(
   );
 }
 
-function buildConceptSteps(conceptId: string): Step[] {
-  const concept = getConcept(conceptId);
+function buildConceptSteps(concept: Concept): Step[] {
   const choices = concept.check.choices.map((label, index) => ({
     label,
     isCorrect: index === concept.check.answerIndex,
@@ -115,9 +119,14 @@ export function buildLessonSteps(
   const revisionSteps = shuffleItems(earlierCharacters, context.getRandomNumber)
     .slice(0, characterSteps.length)
     .map(item => buildChoiceStep(item, 'recognise', earlierCharacters, context));
+  const [openingConcepts, laterConcepts] = partition(
+    lesson.conceptIds.map(getConcept),
+    concept => concept.isOpening,
+  );
   return [
+    ...openingConcepts.flatMap(buildConceptSteps),
     ...separateRepeats(characterSteps, revisionSteps.length > 0 ? revisionSteps : readingSteps),
-    ...lesson.conceptIds.flatMap(buildConceptSteps),
+    ...laterConcepts.flatMap(buildConceptSteps),
     ...readingSteps,
     buildQuestion(words[0], 'trace', context),
   ];

@@ -19,7 +19,10 @@ export function toChoiceAnswer({ isCorrect, item, label }: Choice): Answer {
   return {
     isCorrect,
     score: 0,
-    mistakenFor: { itemId: item?.itemId ?? null, label: item?.thai ?? label },
+    mistakenFor: {
+      itemId: item?.itemId ?? null,
+      label: item?.itemType === 'character' ? item.thai : label,
+    },
   };
 }
 

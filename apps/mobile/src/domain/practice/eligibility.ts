@@ -61,6 +61,8 @@ export function checkWordEligibility(words: WordItem[], exerciseType: ExerciseTy
   return {
     items,
     error: items.length < MINIMUM_ITEM_COUNT ? 'Choose a set with at least 4 words' : null,
-    note: isToneDrill ? 'Tone uses only one-syllable words that follow the rules.' : null,
+    note: isToneDrill
+      ? `Tone uses regular one-syllable words: ${items.length} of these ${words.length}.`
+      : null,
   };
 }

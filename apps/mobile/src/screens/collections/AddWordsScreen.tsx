@@ -1,8 +1,9 @@
 import xor from 'lodash/xor';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { LeaveGuard } from '../../components/LeaveGuard';
 import { SelectionMark } from '../../components/OptionRow';
 import { PressableSurface } from '../../components/PressableSurface';
 import { Screen, ScreenFooter } from '../../components/Screen';
@@ -22,11 +23,24 @@ export function AddWordsScreen({ route, navigation }: ScreenProps<'AddWords'>): 
   const { collectionId } = route.params;
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [isSaved, setIsSaved] = useState(false);
   const { words, loadNextPage } = useWordSearch(query, { kind: 'all' });
   const members = useCollectionWords(collectionId);
   const memberIds = useMemo(() => new Set(members?.map(({ id }) => id)), [members]);
   const showRomanization = useSetting('showRomanization');
   const addWords = useAddWords();
+
+  // An effect, so that the guard is already inactive when the screen closes.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  function openEditor(searchQuery: string): void {
+    navigation.navigate('WordEditor', { collectionId, searchQuery });
+    setQuery('');
+  }
 
   function renderWord({ item: word }: { item: Word }): ReactElement {
     const isMember = memberIds.has(word.id);
@@ -53,18 +67,19 @@ export function AddWordsScreen({ route, navigation }: ScreenProps<'AddWords'>): 
   return (
     <Screen>
       <ScreenHeader title="Add words">
-        <Button
-          title="New word"
-          variant="secondary"
-          isCompact
-          onPress={() => navigation.navigate('WordEditor', { collectionId })}
-        />
+        <Button title="New word" variant="secondary" isCompact onPress={() => openEditor('')} />
       </ScreenHeader>
       <View className="px-gutter py-1">
         <WordSearchField query={query} onChange={setQuery} />
       </View>
       {words?.length === 0 ? (
-        <NoMatchingWords />
+        <NoMatchingWords>
+          <Button
+            title="Add it as a new word"
+            variant="secondary"
+            onPress={() => openEditor(query)}
+          />
+        </NoMatchingWords>
       ) : (
         <WordList
           words={words}
@@ -81,9 +96,17 @@ export function AddWordsScreen({ route, navigation }: ScreenProps<'AddWords'>): 
               : 'Select words to add'
           }
           isDisabled={selectedIds.length === 0}
-          onPress={() => addWords.run({ collectionId, wordIds: selectedIds }, navigation.goBack)}
+          onPress={() =>
+            addWords.run({ collectionId, wordIds: selectedIds }, () => setIsSaved(true))
+          }
         />
       </ScreenFooter>
+      <LeaveGuard
+        isActive={selectedIds.length > 0 && !isSaved}
+        title="Discard your selection?"
+        message="The words you ticked haven’t been added yet."
+        cancelTitle="Keep choosing"
+      />
     </Screen>
   );
 }

@@ -66,6 +66,49 @@ describe('the detail of a collection', () => {
     expect(screen.getByText('5 words')).toBeOnTheScreen();
   });
 
+  test('asks before a selection is lost', async () => {
+    await pressControl('Add words');
+    await pressControl(/^สวัสดี, /, 'checkbox');
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Discard your selection?')).toBeOnTheScreen();
+  });
+
+  test('takes a new word from a search that found nothing', async () => {
+    await pressControl('Add words');
+    await fillField('Search words', 'ชะนี');
+
+    await pressControl('Add it as a new word');
+
+    expect(screen.getByLabelText('Thai text')).toHaveDisplayValue('ชะนี');
+  });
+
+  test('gains each word of a series entered with Save and add another', async () => {
+    await pressControl('Add words');
+    await pressControl('New word');
+    for (const thai of ['ชะนี', 'นาก']) {
+      await fillField('Thai text', thai);
+      await fillField('Meaning', 'an animal');
+      await pressControl('Save and add another');
+    }
+    await pressControl('Back');
+    await pressControl('Back');
+
+    expect(screen.getByText('5 words')).toBeOnTheScreen();
+  });
+
+  test('links the built-in word whose spelling is typed in the editor', async () => {
+    await pressControl('Add words');
+    await pressControl('New word');
+    await fillField('Thai text', 'ข้าว');
+    await pressControl('Use this one');
+    await pressControl('Back');
+    await pressControl('Back');
+
+    expect(screen.getByRole('button', { name: 'ข้าว, kâao, rice' })).toBeOnTheScreen();
+  });
+
   test('removes a word', async () => {
     await pressControl('Remove words');
     await pressControl('Remove ข้าวซอย from the collection');

@@ -8,8 +8,14 @@ import { ScreenBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Statistics } from '../../components/Statistics';
 import { TabScreen } from '../../components/TabScreen';
+import { Typography } from '../../components/Typography';
 import { isMastered } from '../../domain/course/courseProgress';
-import { useActivity, useCharacterMastery, useStudiedWordCount } from '../../hooks/useProgress';
+import {
+  useActivity,
+  useCharacterMastery,
+  useExcludedIds,
+  useStudiedWordCount,
+} from '../../hooks/useProgress';
 import { formatNumber, formatPercent } from '../../lib/format';
 import { useStackNavigation } from '../../navigation/routes';
 import { ConfusedPairs } from './components/ConfusedPairs';
@@ -18,9 +24,12 @@ import { WeekChart } from './components/WeekChart';
 
 const HALF_MASTERY = 0.5;
 
-function getEmphasis(mastery = 0): TileEmphasis {
+function getEmphasis(mastery: number, isExcluded: boolean): TileEmphasis {
   if (isMastered(mastery)) {
     return 'strong';
+  }
+  if (isExcluded) {
+    return 'outlined';
   }
   if (mastery >= HALF_MASTERY) {
     return 'medium';
@@ -32,6 +41,7 @@ export function ProgressScreen(): ReactNode {
   const navigation = useStackNavigation();
   const activity = useActivity();
   const masteryById = useCharacterMastery();
+  const excludedIds = useExcludedIds() ?? [];
   const studiedWordCount = useStudiedWordCount();
   const openCharacter = useCallback(
     (characterId: string) => navigation.navigate('CharacterDetail', { characterId }),
@@ -62,11 +72,18 @@ export function ProgressScreen(): ReactNode {
                 key={character.id}
                 character={character}
                 label={`${character.glyph}, ${character.name}: ${formatPercent(masteryById[character.id] ?? 0)} mastery`}
-                emphasis={getEmphasis(masteryById[character.id])}
+                emphasis={getEmphasis(
+                  masteryById[character.id] ?? 0,
+                  excludedIds.includes(character.id),
+                )}
                 onPress={openCharacter}
               />
             )}
           />
+          <Typography variant="caption" color="tertiary">
+            A tile fills with green as you master it. An outline marks one that you know and have
+            left out of practice.
+          </Typography>
         </ScreenBody>
       )}
     </TabScreen>

@@ -70,7 +70,11 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>): Re
       <LeaveGuard
         isActive={!isFinished}
         title="Discard this session?"
-        message="The answers you have already given are kept."
+        message={
+          session.request.kind === 'lesson'
+            ? 'Your answers are kept, but the lesson will start again next time.'
+            : 'The answers you have already given are kept.'
+        }
         cancelTitle="Keep practising"
       />
     </Screen>

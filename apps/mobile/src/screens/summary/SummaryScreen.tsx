@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -8,11 +7,12 @@ import { StreakBadge } from '../../components/StreakBadge';
 import { Typography } from '../../components/Typography';
 import { listMisses, type Result } from '../../domain/practice/sessionState';
 import { getSubjectId } from '../../domain/practice/steps';
-import { useStartSession } from '../../hooks/session/useStartSession';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { ScreenProps } from '../../navigation/routes';
+import { LessonWords } from './components/LessonWords';
 import { MissRow } from './components/MissRow';
 import { StrongerItems } from './components/StrongerItems';
+import { SummaryActions } from './components/SummaryActions';
 
 const PRAISE_FROM_FRACTION = 0.7;
 
@@ -26,18 +26,12 @@ function getHeadline(results: Result[], correctFraction: number): string {
   return correctFraction === 1 ? 'All correct' : 'Well done';
 }
 
-export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): ReactNode {
+export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
   const { request, results } = route.params;
   const isShortScreen = useIsShortScreen();
-  const startSession = useStartSession(session => navigation.replace('Session', { session }));
   const misses = listMisses(results);
   const correctCount = results.filter(({ answer }) => answer.isCorrect).length;
   const correctFraction = correctCount / Math.max(1, results.length);
-  const repeatMisses = (): void =>
-    startSession({ kind: 'repeat', questions: misses.map(miss => miss.question) });
-  const closeSummary = (): void =>
-    request.kind === 'word' ? navigation.goBack() : navigation.popTo('Home');
-
   return (
     <Screen>
       <ScreenBody className="gap-6 pt-6">
@@ -60,6 +54,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
           </Typography>
           <StreakBadge isVerbose />
         </View>
+        {request.kind === 'lesson' && <LessonWords lessonId={request.lessonId} />}
         {misses.length > 0 && (
           <Section title="Missed">
             {misses.map(miss => (
@@ -70,12 +65,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
         <StrongerItems results={results} />
       </ScreenBody>
       <ScreenFooter>
-        {misses.length > 0 && <Button title="Repeat missed" onPress={repeatMisses} />}
-        <Button
-          title="Done"
-          variant={misses.length > 0 ? 'secondary' : 'primary'}
-          onPress={closeSummary}
-        />
+        <SummaryActions request={request} misses={misses} />
       </ScreenFooter>
     </Screen>
   );

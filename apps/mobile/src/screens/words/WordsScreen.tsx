@@ -26,11 +26,17 @@ export function WordsScreen(): ReactNode {
   const isCollectionDeleted = selectedFilter.kind === 'collection' && collection === undefined;
   const filter: WordFilter = isCollectionDeleted ? { kind: 'all' } : selectedFilter;
   const { words, loadNextPage } = useWordSearch(query, filter);
-  const openEditor = (): void =>
-    navigation.navigate('WordEditor', { collectionId: collection?.id });
-
   const isEmpty = words?.length === 0;
   const isSearching = query.trim() !== '';
+
+  function openEditor(): void {
+    navigation.navigate('WordEditor', {
+      collectionId: collection?.id,
+      searchQuery: isEmpty ? query : '',
+    });
+    setQuery('');
+  }
+
   const addButton = <Button title="Add a word" icon={Plus} onPress={openEditor} />;
   return (
     <TabScreen title="Words">

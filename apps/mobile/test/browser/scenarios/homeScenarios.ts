@@ -26,7 +26,7 @@ export const HOME_SCENARIOS: Record<string, Scenario> = {
   alphabet: async (app, inspectState) => {
     await app.launchApp('sample');
     await inspectState('home');
-    await app.tapControl(/^Lesson 7/);
+    await app.tapControl(/^Course/);
     await inspectState('course');
     await app.tapControl('Back');
     await app.tapControl(/^ถ, /);

@@ -2,6 +2,28 @@ import type { Concept } from '../types';
 
 export const GENERAL_CONCEPTS: Concept[] = [
   {
+    id: 'letter-names',
+    isOpening: true,
+    title: 'Every letter has a name',
+    explanation:
+      'Thai letters are named like “A for apple”: their sound plus ɔɔ (say “aw”), then a word. Most start with a small loop, called the head.',
+    examples: [
+      { thai: 'น', romanization: 'nɔɔ nǔu', note: 'n, for nǔu: mouse' },
+      {
+        thai: '◌า',
+        romanization: 'sà-rà aa',
+        note: 'sà-rà means vowel; ◌ is where its letter goes',
+      },
+    ],
+    check: {
+      question: 'Which sound does “yɔɔ yák” make?',
+      thai: 'ย',
+      choices: ['y', 'aw', 'k'],
+      answerIndex: 0,
+      explanation: 'A name starts with the letter’s sound. This is y, for yák: giant.',
+    },
+  },
+  {
     id: 'romanization',
     title: 'Thai sounds in Latin letters',
     explanation:

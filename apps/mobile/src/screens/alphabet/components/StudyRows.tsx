@@ -9,6 +9,7 @@ import {
 } from '../../../domain/course/courseProgress';
 import { useStartSession } from '../../../hooks/session/useStartSession';
 import { useCompletedLessonIds, useDueCount } from '../../../hooks/useProgress';
+import { useSetting } from '../../../hooks/useSettings';
 import { formatNumber, joinLabels } from '../../../lib/format';
 import { useStackNavigation } from '../../../navigation/routes';
 
@@ -18,7 +19,9 @@ export function CourseRow(): ReactNode {
   const navigation = useStackNavigation();
   const completedIds = useCompletedLessonIds() ?? [];
   const lesson = findNextLesson(completedIds);
-  const title = lesson ? describeLesson(lesson) : 'Course complete';
+  // Continue already names the next lesson when the course was the last mode.
+  const isCourseLastMode = useSetting('lastMode')?.kind === 'course';
+  const title = lesson && !isCourseLastMode ? describeLesson(lesson) : 'Course';
   const caption = describeCourseProgress(completedIds);
   const glyphs = lesson?.glyphs.slice(0, PREVIEW_GLYPH_COUNT).join(' ');
   return (

@@ -1,15 +1,24 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row } from '../../../components/Row';
+import { SpeakerButton } from '../../../components/SpeakerButton';
 import { ThaiText } from '../../../components/ThaiText';
 import { Typography } from '../../../components/Typography';
 import { LargeWord } from '../../../components/words/LargeWord';
+import { findCharacterByGlyph } from '../../../data/characters';
 import type { Concept } from '../../../data/course/types';
+import { toCharacterItem } from '../../../domain/practice/items';
 import type { ConceptQuestion } from '../../../domain/practice/steps';
+import type { Pronounceable } from '../../../hooks/toUtterance';
 import { CardLayout } from './CardLayout';
 import { ChoiceLayout } from './ChoiceLayout';
 import { FeedbackPanel } from './FeedbackPanel';
 import type { StepControls } from './stepControls';
+
+function toPronounceable(thai: string): Pronounceable {
+  const character = findCharacterByGlyph(thai);
+  return character ? toCharacterItem(character) : thai;
+}
 
 export function ConceptStep({
   concept,
@@ -29,13 +38,15 @@ export function ConceptStep({
             title={romanization}
             caption={note}
             leading={
-              <View className="min-w-24 items-center rounded-card bg-muted px-3 py-1.5">
+              <View className="min-w-24 items-center rounded-card bg-muted px-3">
                 <ThaiText size="large" isFixedSize>
                   {thai}
                 </ThaiText>
               </View>
             }
-          />
+          >
+            <SpeakerButton item={toPronounceable(thai)} label={`Play ${romanization}`} isPlain />
+          </Row>
         ))}
       </View>
     </CardLayout>

@@ -71,7 +71,7 @@ export function FeedbackPanel({
           {link}
         </View>
         <View className="min-h-14 flex-row items-center gap-3">{children}</View>
-        <View className="mb-3 mt-2.5">
+        <View className="my-3">
           <NextButton variant={isCorrect ? 'primary' : 'inverse'} onPress={onNext} />
         </View>
       </View>

@@ -23,7 +23,7 @@ export function AnswerTile({ children }: PropsWithChildren): ReactNode {
 function AnswerText({ title, caption }: { title: string; caption: string }): ReactNode {
   return (
     <View className="flex-1">
-      <Typography variant="heading" numberOfLines={2}>
+      <Typography variant="heading" numberOfLines={2} className="-my-0.5">
         {title}
       </Typography>
       <Typography variant="caption" color="secondary" numberOfLines={2}>

@@ -13,8 +13,8 @@ const MAIN_EXERCISES = ['recognise', 'reverse', 'trace', 'free'] as const;
 const READING_EXERCISES = ['class', 'tone', 'fonts'] as const;
 
 const CAPTIONS: Record<ExerciseType, string> = {
-  recognise: 'See it, pick its name',
-  reverse: 'See the name, pick it',
+  recognise: 'See it, say what it is',
+  reverse: 'Pick the Thai for it',
   trace: 'Draw over the outline',
   free: 'Write it from memory',
   class: 'Sort letters',

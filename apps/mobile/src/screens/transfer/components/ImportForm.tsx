@@ -37,7 +37,8 @@ function FileSummary({ preview }: { preview: ImportPreview }): ReactNode {
       />
       {preview.duplicateCount > 0 && (
         <Typography variant="caption" color="tertiary">
-          Words that you already have are linked, not copied, and keep their audio.
+          Duplicates are already among your own or the built-in words. They are linked, not copied,
+          and keep any audio they have.
         </Typography>
       )}
     </View>

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FormField } from '../../../components/FormField';
 import { LeaveGuard } from '../../../components/LeaveGuard';
@@ -6,26 +7,26 @@ import { Notice } from '../../../components/Notice';
 import { ScreenBody, ScreenFooter } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { CollectionPicker } from '../../../components/words/CollectionPicker';
-import type { Word } from '../../../domain/words/types';
 import { useToast } from '../../../hooks/useToast';
 import { useStackNavigation } from '../../../navigation/routes';
 import { DeleteWordRow } from './DeleteWordRow';
+import { ExistingWords } from './ExistingWords';
 import { RecordingField } from './RecordingField';
 import { RomanizationField } from './RomanizationField';
 import { ThaiField } from './ThaiField';
-import { useWordForm } from './useWordForm';
+import { useWordForm, type WordFormSource } from './useWordForm';
 
-interface WordFormProps {
-  /** Null for a new word. */
-  word: Word | null;
-  initialCollectionIds: string[];
+interface WordFormProps extends WordFormSource {
+  /** Asks for an empty form with the same collections selected. */
+  onAddAnother: (collectionIds: string[]) => void;
 }
 
-export function WordForm({ word, initialCollectionIds }: WordFormProps): ReactNode {
+export function WordForm({ onAddAnother, ...source }: WordFormProps): ReactNode {
+  const { word } = source;
   const navigation = useStackNavigation();
   const showToast = useToast();
   const [outcome, setOutcome] = useState<'saved' | 'deleted' | null>(null);
-  const form = useWordForm(word, initialCollectionIds, () => setOutcome('saved'));
+  const form = useWordForm(source);
   // An existing word's editor is opened from its detail screen, which closes with it.
   const [screenCount] = useState(word ? 2 : 1);
 
@@ -37,10 +38,23 @@ export function WordForm({ word, initialCollectionIds }: WordFormProps): ReactNo
     }
   }, [outcome, navigation, screenCount, showToast]);
 
+  function addAnother(): void {
+    showToast('Word saved');
+    onAddAnother(form.collectionIds);
+  }
+
   return (
     <>
+      {' '}
       <ScreenBody className="gap-5 pt-2">
         <ThaiField control={form.control} />
+        {word === null && outcome === null && (
+          <ExistingWords
+            control={form.control}
+            collectionId={form.collectionIds.length === 1 ? form.collectionIds[0] : undefined}
+            onAdded={addAnother}
+          />
+        )}
         <FormField
           control={form.control}
           name="meaning"
@@ -65,7 +79,21 @@ export function WordForm({ word, initialCollectionIds }: WordFormProps): ReactNo
       </ScreenBody>
       <ScreenFooter>
         {form.saveErrorMessage !== null && <Notice isError title={form.saveErrorMessage} />}
-        <Button title="Save" onPress={form.submitForm} />
+        <View className="flex-row gap-2">
+          {word === null && (
+            <Button
+              title="Save and add another"
+              variant="secondary"
+              onPress={() => form.submitForm(addAnother)}
+              className="shrink"
+            />
+          )}
+          <Button
+            title="Save"
+            onPress={() => form.submitForm(() => setOutcome('saved'))}
+            className="grow"
+          />
+        </View>
       </ScreenFooter>
       <LeaveGuard
         isActive={form.hasChanges && outcome === null}

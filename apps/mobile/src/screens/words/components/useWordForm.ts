@@ -1,4 +1,5 @@
 import { wordFieldsSchema, type WordFields } from '@akson/collection-format';
+import { isThaiText } from '@akson/thai';
 import { zodResolver } from '@hookform/resolvers/zod';
 import xor from 'lodash/xor';
 import { useState } from 'react';
@@ -10,6 +11,14 @@ import { useSaveWord } from '../../../hooks/useWords';
 import { DuplicateWordError } from '../../../store/errors';
 import type { AudioChange } from '../../../store/types';
 
+export interface WordFormSource {
+  /** Null for a new word. */
+  word: Word | null;
+  /** The search that found nothing, which fills in a new word. */
+  searchQuery: string;
+  initialCollectionIds: string[];
+}
+
 interface WordFormState {
   control: Control<WordFields>;
   collectionIds: string[];
@@ -20,7 +29,16 @@ interface WordFormState {
   removeAudio: () => void;
   hasChanges: boolean;
   saveErrorMessage: string | null;
-  submitForm: () => void;
+  submitForm: (onSaved: () => void) => void;
+}
+
+function getInitialFields({ word, searchQuery }: WordFormSource): WordFields {
+  if (word) {
+    return { thai: word.thai, romanization: word.romanization ?? '', meaning: word.meaning };
+  }
+  return isThaiText(searchQuery)
+    ? { thai: searchQuery, romanization: '', meaning: '' }
+    : { thai: '', romanization: '', meaning: searchQuery };
 }
 
 function resolveAudioPath(word: Word | null, audioChange: AudioChange): string | null {
@@ -35,18 +53,11 @@ function describeSaveError(error: Error): string {
 }
 
 /** Nothing is stored, and the old recording stays, until the form is submitted. */
-export function useWordForm(
-  word: Word | null,
-  initialCollectionIds: string[],
-  onSaved: () => void,
-): WordFormState {
+export function useWordForm(source: WordFormSource): WordFormState {
+  const { word, initialCollectionIds } = source;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(wordFieldsSchema),
-    defaultValues: {
-      thai: word?.thai ?? '',
-      romanization: word?.romanization ?? '',
-      meaning: word?.meaning ?? '',
-    },
+    defaultValues: getInitialFields(source),
   });
   const [collectionIds, setCollectionIds] = useState(initialCollectionIds);
   const [audioChange, setAudioChange] = useState<AudioChange>({ kind: 'keep' });
@@ -55,7 +66,7 @@ export function useWordForm(
   );
   const saveWord = useSaveWord(word?.id);
 
-  async function saveFields(fields: WordFields): Promise<void> {
+  async function saveFields(fields: WordFields, onSaved: () => void): Promise<void> {
     const temporaryPath = await recording.stopRecording();
     saveWord.run(
       {
@@ -80,6 +91,6 @@ export function useWordForm(
       recording.state.phase === 'recording' ||
       xor(collectionIds, initialCollectionIds).length > 0,
     saveErrorMessage: saveWord.error && describeSaveError(saveWord.error),
-    submitForm: handleSubmit(saveFields),
+    submitForm: onSaved => handleSubmit(fields => saveFields(fields, onSaved))(),
   };
 }
