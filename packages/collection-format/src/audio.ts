@@ -29,5 +29,5 @@ export const audioSchema: z.ZodMiniType<FileAudio> = z.pipe(
     mime: z.string().check(z.regex(M4A_MIME_TYPE)),
     base64: z.string().check(z.overwrite(normalizeBase64), z.minLength(1)),
   }),
-  z.transform(({ base64 }) => ({ mime: AUDIO_MIME_TYPE, base64 })),
+  z.transform(({ base64 }): FileAudio => ({ mime: AUDIO_MIME_TYPE, base64 })),
 );

@@ -102,7 +102,8 @@ const CREATE_PROGRESS_TABLES = [
   `CREATE TABLE active_days (
     local_date TEXT PRIMARY KEY,
     answer_count INTEGER NOT NULL,
-    streak_start_date TEXT NOT NULL
+    streak_length INTEGER NOT NULL,
+    streak_expires_at INTEGER NOT NULL
   ) STRICT, WITHOUT ROWID`,
   `CREATE TABLE confused_pairs (
     first_id TEXT NOT NULL,

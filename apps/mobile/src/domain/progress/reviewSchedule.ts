@@ -1,8 +1,7 @@
-import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { startOfDay } from 'date-fns/startOfDay';
 import once from 'lodash/once';
 import { fsrs, Rating } from 'ts-fsrs';
+import { getLocalDayStart } from './activity';
 
 /** An item's FSRS memory state. Times are in milliseconds since the epoch. */
 export interface ReviewCard {
@@ -37,7 +36,7 @@ export function scheduleReview(card: ReviewCard | null, isCorrect: boolean, now:
   const intervalDays = isCorrect
     ? scheduler.next_interval(stability, elapsedDays)
     : INTERVAL_DAYS_AFTER_MISS;
-  const dueDayStart = startOfDay(addDays(now, intervalDays)).getTime();
+  const dueDayStart = getLocalDayStart(now, intervalDays).getTime();
   return {
     stability,
     difficulty,

@@ -69,7 +69,8 @@ export function createProgressRepository(context: StoreContext): ProgressReposit
     async getActivity() {
       const now = getCurrentTime();
       const activeDays = await connection.execute<ActiveDay>(
-        `SELECT local_date AS date, answer_count AS answerCount, streak_start_date AS streakStartDate
+        `SELECT local_date AS date, answer_count AS answerCount,
+           streak_length AS streakLength, streak_expires_at AS streakExpiresAt
          FROM active_days WHERE local_date BETWEEN ? AND ?`,
         getActivityDateRange(now),
       );

@@ -1,4 +1,4 @@
-import { toLocalDate } from '../../domain/progress/activity';
+import { getStreakExpiryTime, toLocalDate } from '../../domain/progress/activity';
 import { calculateMastery } from '../../domain/progress/mastery';
 import { scheduleReview, type ReviewCard } from '../../domain/progress/reviewSchedule';
 import { createUuid } from '../../lib/createUuid';
@@ -63,18 +63,30 @@ async function insertAttempt(
   );
 }
 
-async function incrementDailyCount(transaction: SqlExecutor, now: Date): Promise<void> {
-  const [{ streakStartDate }] = await transaction.execute<{ streakStartDate: string }>(
-    `INSERT INTO active_days (local_date, answer_count, streak_start_date)
-     VALUES (?1, 1, coalesce((SELECT streak_start_date FROM active_days WHERE local_date = ?2), ?1))
-     ON CONFLICT (local_date) DO UPDATE SET answer_count = answer_count + 1
-     RETURNING streak_start_date AS streakStartDate`,
-    [toLocalDate(now), toLocalDate(now, -1)],
+/** Returns the length of the streak that today continues, or 0 if there is none. */
+async function getPreviousStreakLength(transaction: SqlExecutor, now: Date): Promise<number> {
+  const [{ streakLength }] = await transaction.execute<{ streakLength: number | null }>(
+    `SELECT max(streak_length) AS streakLength FROM active_days
+     WHERE local_date = ? OR (local_date = ? AND streak_expires_at > ?)`,
+    [toLocalDate(now, -1), toLocalDate(now, -2), now.getTime()],
   );
-  // After a flight west, today can fill the gap before a streak that starts tomorrow.
+  return streakLength ?? 0;
+}
+
+async function updateActiveDays(transaction: SqlExecutor, now: Date): Promise<void> {
+  const streakLength = (await getPreviousStreakLength(transaction, now)) + 1;
   await transaction.execute(
-    'UPDATE active_days SET streak_start_date = ?1 WHERE local_date >= ?2 AND streak_start_date = ?2',
-    [streakStartDate, toLocalDate(now, 1)],
+    `INSERT INTO active_days (local_date, answer_count, streak_length, streak_expires_at)
+     VALUES (?, 1, ?, ?)
+     ON CONFLICT (local_date) DO UPDATE SET answer_count = answer_count + 1`,
+    [toLocalDate(now), streakLength, getStreakExpiryTime(now)],
+  );
+  // After a flight west, tomorrow can be active already, and today can fill the gap before it.
+  await transaction.execute(
+    `UPDATE active_days
+     SET streak_length = (SELECT streak_length + 1 FROM active_days WHERE local_date = ?)
+     WHERE local_date = ?`,
+    [toLocalDate(now), toLocalDate(now, 1)],
   );
 }
 
@@ -103,6 +115,6 @@ export async function recordAnswer(
   }
   await insertAttempt(transaction, answer, now);
   await updateMastery(transaction, answer, now);
-  await incrementDailyCount(transaction, now);
+  await updateActiveDays(transaction, now);
   await incrementConfusionCount(transaction, answer);
 }
