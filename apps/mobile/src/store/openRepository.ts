@@ -1,5 +1,5 @@
 import { commonWordList, type CommonWordList } from '../data/commonWordList';
-import type { Services } from '../services/types';
+import type { Services, SqlConnection } from '../services/types';
 import { createCatalogueRepository } from './collections/catalogueRepository';
 import { createCollectionRepository } from './collections/collectionRepository';
 import { createAudioFiles } from './files/audioFiles';
@@ -14,6 +14,16 @@ import { installCommonWords } from './words/installCommonWords';
 import { createWordReader } from './words/wordReader';
 import { createWordWriter } from './words/wordWriter';
 
+/** Holds 20,000 words with their indexes. SQLite allocates only what it uses. */
+const PAGE_CACHE_KIB = 16 * 1024;
+
+async function configureConnection(connection: SqlConnection): Promise<void> {
+  // Android 12 and earlier give SQLite no temporary directory, so a statement whose journal or sort
+  // spills to a file fails there. Installing the common words is one.
+  await connection.execute('PRAGMA temp_store = MEMORY');
+  await connection.execute(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
+}
+
 /**
  * Call once per launch, and again only to retry after a rejection, which deletes nothing.
  * Rejects with `NewerDatabaseError` if a later release wrote the database.
@@ -27,9 +37,7 @@ export async function openRepository(
   const audioFiles = createAudioFiles(fileSystem, connection);
   const context = { connection, audioFiles, getCurrentTime };
 
-  // Android 12 and earlier give SQLite no temporary directory, so a statement whose journal or sort
-  // spills to a file fails there. Installing the common words is one.
-  await connection.execute('PRAGMA temp_store = MEMORY');
+  await configureConnection(connection);
   await migrateDatabase(connection, MIGRATIONS);
   await abandonActiveSessions(context);
   await installCommonWords(context, wordList);
