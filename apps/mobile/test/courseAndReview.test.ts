@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import sum from 'lodash/sum';
 import { playSession } from '../dev/sampleData/playSession';
 import { LESSONS } from '../src/data/course';
-import { isMastered } from '../src/domain/course/courseProgress';
+import { isMastered } from '../src/domain/progress/mastery';
 import type { SessionRequest } from '../src/domain/practice/requests';
 import type { Step } from '../src/domain/practice/steps';
 import { createInMemoryRepository } from './createInMemoryRepository';

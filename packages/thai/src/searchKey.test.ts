@@ -11,6 +11,8 @@ test.each([
   ['sawatdi', 'sà-wàt-dii'],
   ['sawatdee', 'sà-wàt-dii'],
   ['sawasdee', 'sà-wàt-dii'],
+  ['aroy', 'à-rɔ̀i'],
+  ['pad thai', 'pàt-tai'],
   ['sa wat dee khrap', 'sà-wàt-dii kráp'],
   ['khao', 'kâao'],
   ['phuean', 'pʉ̂ʉan'],

@@ -4,6 +4,8 @@ const REPEATED_VOWEL = /([aeiouʉɛɔə])\1+/g;
 /** English spellings of everyday phrases that follow no romanization system. */
 const CONVENTIONAL_SPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/sawas/g, 'sawat'],
+  [/aroy/g, 'aroi'],
+  [/pad(?=th|[kgps])/g, 'pat'],
   [/(sawat|sabai|chok|yin)de/g, '$1di'],
 ];
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { isMastered } from '../../domain/course/courseProgress';
+import { isMastered } from '../../domain/progress/mastery';
 import { ProgressRing } from '../ProgressRing';
 import { Glyph } from './Glyph';
 

@@ -1,13 +1,8 @@
 import { CHARACTERS } from '../../data/characters';
 import { LESSONS } from '../../data/course';
 import type { Lesson } from '../../data/course/types';
+import { isMastered } from '../progress/mastery';
 import { listReadableWordIndices } from './readableWords';
-
-const MASTERY_THRESHOLD = 0.8;
-
-export function isMastered(mastery = 0): boolean {
-  return mastery >= MASTERY_THRESHOLD;
-}
 
 /** A character counts as known once it is mastered or excluded. */
 export function getKnownCharacterIds(

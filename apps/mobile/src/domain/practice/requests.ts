@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { CHARACTERS } from '../../data/characters';
+import { EXERCISE_TYPES } from '../progress/types';
 import type { Question } from './steps';
 
 export const SESSION_LENGTHS = [10, 20, 30] as const;
@@ -22,7 +23,7 @@ const practiceSourceSchema = z.union([
 /** A schema, because the last request is stored in the settings and read back. */
 export const practiceRequestSchema = z.object({
   kind: z.literal('practice'),
-  exerciseType: z.enum(['recognise', 'reverse', 'trace', 'free', 'class', 'tone', 'fonts']),
+  exerciseType: z.enum(EXERCISE_TYPES),
   source: practiceSourceSchema,
   length: z.literal(SESSION_LENGTHS),
 });

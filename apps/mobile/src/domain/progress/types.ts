@@ -1,6 +1,16 @@
 export type ItemType = 'character' | 'word';
 
-export type ExerciseType = 'recognise' | 'reverse' | 'trace' | 'free' | 'class' | 'tone' | 'fonts';
+export const EXERCISE_TYPES = [
+  'recognise',
+  'reverse',
+  'trace',
+  'free',
+  'class',
+  'tone',
+  'fonts',
+] as const;
+
+export type ExerciseType = (typeof EXERCISE_TYPES)[number];
 
 export interface ItemReference {
   itemType: ItemType;

@@ -1,17 +1,26 @@
+import { FlashList } from '@shopify/flash-list';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ScreenBody, ScreenFooter } from '../../components/Screen';
+import { ScreenFooter } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { TabScreen } from '../../components/TabScreen';
 import { CollectionNameForm } from '../../components/words/CollectionNameForm';
+import type { Collection } from '../../domain/words/types';
 import { useCollections, useCreateCollection } from '../../hooks/useCollections';
 import { usePickImportFile } from '../../hooks/useTransfer';
 import { useStackNavigation } from '../../navigation/routes';
+import { SIZES } from '../../theme/tokens';
 import { CollectionRow } from './components/CollectionRow';
+
+const LIST_PADDING = { paddingHorizontal: SIZES.gutter };
+
+function renderCollection({ item }: { item: Collection }): ReactElement {
+  return <CollectionRow collection={item} />;
+}
 
 export function CollectionsScreen(): ReactNode {
   const navigation = useStackNavigation();
@@ -62,11 +71,13 @@ export function CollectionsScreen(): ReactNode {
       )}
       {collections && collections.length > 0 && (
         <>
-          <ScreenBody>
-            {collections.map(collection => (
-              <CollectionRow key={collection.id} collection={collection} />
-            ))}
-          </ScreenBody>
+          <FlashList
+            data={collections}
+            renderItem={renderCollection}
+            keyExtractor={({ id }) => id}
+            contentContainerStyle={LIST_PADDING}
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
           <ScreenFooter>{actions}</ScreenFooter>
         </>
       )}

@@ -9,7 +9,7 @@ import { Section } from '../../components/Section';
 import { Statistics } from '../../components/Statistics';
 import { TabScreen } from '../../components/TabScreen';
 import { Typography } from '../../components/Typography';
-import { isMastered } from '../../domain/course/courseProgress';
+import { isMastered } from '../../domain/progress/mastery';
 import {
   useActivity,
   useCharacterMastery,

@@ -5,7 +5,7 @@ import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { StreakBadge } from '../../components/StreakBadge';
 import { Typography } from '../../components/Typography';
-import { listMisses, type Result } from '../../domain/practice/sessionState';
+import { listItemsWithoutMiss, listMisses, type Result } from '../../domain/practice/sessionState';
 import { getSubjectId } from '../../domain/practice/steps';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { ScreenProps } from '../../navigation/routes';
@@ -30,6 +30,10 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
   const { request, results } = route.params;
   const isShortScreen = useIsShortScreen();
   const misses = listMisses(results);
+  // A lesson's words have their own section.
+  const strongerItems = listItemsWithoutMiss(results).filter(
+    ({ itemType }) => request.kind !== 'lesson' || itemType === 'character',
+  );
   const correctCount = results.filter(({ answer }) => answer.isCorrect).length;
   const correctFraction = correctCount / Math.max(1, results.length);
   return (
@@ -62,7 +66,7 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
             ))}
           </Section>
         )}
-        <StrongerItems results={results} />
+        <StrongerItems items={strongerItems} />
       </ScreenBody>
       <ScreenFooter>
         <SummaryActions request={request} misses={misses} />

@@ -32,7 +32,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
             </RuledPaper>
           </View>
         </View>
-        <Typography variant="hero" role="heading">
+        <Typography variant="hero" role="heading" className="max-w-96">
           {'Read and write Thai, one\u00A0stroke at a time'}
         </Typography>
         <Typography color="secondary">

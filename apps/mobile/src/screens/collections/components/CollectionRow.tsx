@@ -27,7 +27,8 @@ export function CollectionRow({ collection }: { collection: Collection }): React
         />
       </PressableSurface>
       <View className="justify-center border-b border-line">
-        <CollectionMenu collection={collection} />
+        {/* The key resets the menu's state when the list recycles this row. */}
+        <CollectionMenu key={id} collection={collection} />
       </View>
     </View>
   );

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { MasteryRing } from '../../../components/characters/MasteryRing';
 import { Section } from '../../../components/Section';
 import { WordRow } from '../../../components/words/WordRow';
-import { listItemsWithoutMiss, type Result } from '../../../domain/practice/sessionState';
+import type { StudyItem } from '../../../domain/practice/items';
 import { useCharacterMastery } from '../../../hooks/useProgress';
 
-export function StrongerItems({ results }: { results: Result[] }): ReactNode {
+export function StrongerItems({ items }: { items: StudyItem[] }): ReactNode {
   const masteryById = useCharacterMastery();
-  const items = listItemsWithoutMiss(results);
+
   if (items.length === 0) {
     return null;
   }
