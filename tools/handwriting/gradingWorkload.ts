@@ -7,10 +7,10 @@ import type { Stroke } from '../../apps/mobile/src/data/strokes/types';
 import { divideStroke } from '../../apps/mobile/src/domain/handwriting/geometry';
 import { gradeDrawing } from '../../apps/mobile/src/domain/handwriting/gradeDrawing';
 import type { Drawing, DrawingMode } from '../../apps/mobile/src/domain/handwriting/types';
-import { getMedian } from '../benchmark/timing';
 import { createRandomSource } from './random';
+import { createLine } from './scribbles';
 import { simulateTracing, simulateWriting } from './simulatedWriting';
-import { getLookAlikes } from './trials';
+import { getConfusableGlyphs } from './trials';
 
 /** The Hermes command line has `print` in place of `console`. */
 declare function print(text: string): void;
@@ -19,7 +19,7 @@ const ROUND_COUNT = 5;
 const CONSONANTS = TEMPLATE_CODE_POINTS.filter(glyph => /[ก-ฮ]/.test(glyph));
 
 const random = createRandomSource(1);
-const rows: [string, number][] = [];
+const rows: [label: string, roundMilliseconds: number[]][] = [];
 
 function writeGlyph(glyph: string): Stroke[] {
   return simulateWriting(getStrokeTemplate(glyph).strokes, random);
@@ -46,14 +46,14 @@ function measureRound(drawings: Drawing[]): number {
 }
 
 function addRow(label: string, drawings: Drawing[]): void {
-  rows.push([label, getMedian(Array.from({ length: ROUND_COUNT }, () => measureRound(drawings)))]);
+  rows.push([label, Array.from({ length: ROUND_COUNT }, () => measureRound(drawings))]);
 }
 
 const [coldDrawing] = createDrawings(['ก'], 'free', writeGlyph);
-rows.push(['First call, without prepareGrader', measureRound([coldDrawing])]);
+rows.push(['First call, without prepareGrader', [measureRound([coldDrawing])]]);
 
 const freeDrawings = createDrawings(CONSONANTS, 'free', writeGlyph);
-rows.push(['First call for each consonant', measureRound(freeDrawings)]);
+rows.push(['First call for each consonant', [measureRound(freeDrawings)]]);
 addRow('Consonant, free draw', freeDrawings);
 addRow(
   'Consonant, trace',
@@ -63,10 +63,14 @@ addRow(
 );
 addRow(
   'Wrong consonant, free draw',
-  createDrawings(CONSONANTS, 'free', glyph => writeGlyph(getLookAlikes(glyph)[0] ?? 'ก')),
+  createDrawings(CONSONANTS, 'free', glyph => writeGlyph(getConfusableGlyphs(glyph)[0] ?? 'ก')),
 );
 addRow('Vowel form, free draw', createDrawings(VOWEL_FORM_GLYPHS, 'free', writeGlyph));
 addRow('Longest vowel form, free draw', createDrawings(Array(10).fill('เ◌ือะ'), 'free', writeGlyph));
+addRow(
+  'Longest vowel form, 60 random lines',
+  createDrawings(['เ◌ือะ'], 'free', () => Array.from({ length: 60 }, () => createLine(random))),
+);
 for (const pointCount of [1000, 10000, 100000]) {
   addRow(
     `${pointCount} points, free draw`,

@@ -6,7 +6,7 @@ function createPoint(random: RandomSource): Point {
   return { x: random(0.1, 0.9), y: random(0.1, 0.9) };
 }
 
-function createLine(random: RandomSource): Stroke {
+export function createLine(random: RandomSource): Stroke {
   return [createPoint(random), createPoint(random)];
 }
 

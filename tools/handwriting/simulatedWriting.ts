@@ -11,8 +11,8 @@ import type { RandomSource } from './random';
 // In fractions of the canvas, which is about 55 mm wide.
 const TOUCH_STEP = 0.015;
 const TOUCH_JITTER = 0.003;
-const WRITING_WOBBLE = 0.01;
-const TRACING_WOBBLE = 0.018;
+const WRITING_DRIFT = 0.01;
+const TRACING_DRIFT = 0.018;
 const TRACING_OFFSET = 0.025;
 const PROPORTION_ERROR = 0.03;
 const PART_JITTER = 0.008;
@@ -70,15 +70,15 @@ function addJitter(strokes: Stroke[], random: RandomSource, amplitude: number): 
   }));
 }
 
-/** Samples `strokes` as touch events from a finger that drifts off the path by up to `wobble`. */
+/** Samples `strokes` as touch events from a finger that drifts off the path by up to `maximumDrift`. */
 export function simulateFinger(
   strokes: Stroke[],
   random: RandomSource,
-  wobble = WRITING_WOBBLE,
+  maximumDrift = WRITING_DRIFT,
 ): Stroke[] {
   const driftedStrokes = resampleStrokes(strokes, TOUCH_STEP).map(stroke => {
-    const getDriftX = createNoise(random, wobble, 0.6 / TOUCH_STEP);
-    const getDriftY = createNoise(random, wobble, 0.6 / TOUCH_STEP);
+    const getDriftX = createNoise(random, maximumDrift, 0.6 / TOUCH_STEP);
+    const getDriftY = createNoise(random, maximumDrift, 0.6 / TOUCH_STEP);
     return stroke.map(({ x, y }, index) => ({ x: x + getDriftX(index), y: y + getDriftY(index) }));
   });
   return addJitter(driftedStrokes, random, TOUCH_JITTER);
@@ -88,7 +88,7 @@ export function simulateFinger(
 export function simulateTracing(strokes: Stroke[], random: RandomSource): Stroke[] {
   const offsetX = random(-TRACING_OFFSET, TRACING_OFFSET);
   const offsetY = random(-TRACING_OFFSET, TRACING_OFFSET);
-  return simulateFinger(transformStrokes(strokes, { offsetX, offsetY }), random, TRACING_WOBBLE);
+  return simulateFinger(transformStrokes(strokes, { offsetX, offsetY }), random, TRACING_DRIFT);
 }
 
 /** Careful writing from memory: every feature is present, but the proportions are off. */

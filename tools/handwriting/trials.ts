@@ -27,7 +27,7 @@ export interface Trial {
   isAccepted: Record<Strictness, boolean>;
 }
 
-export function getLookAlikes(glyph: string): string[] {
+export function getConfusableGlyphs(glyph: string): string[] {
   const group = EVALUATION_GROUPS.find(glyphs => glyphs.includes(glyph)) ?? [];
   return group.filter(other => other !== glyph);
 }
@@ -53,7 +53,7 @@ export function runTrials(samples: HandwritingSample[]): Trial[] {
   return samples.flatMap(({ glyph, strokes }) => [
     runTrial('right', glyph, strokes),
     ...pickGlyphs(without(glyphs, glyph), random).map(other => runTrial('random', other, strokes)),
-    ...getLookAlikes(glyph).map(other => runTrial('confusable', other, strokes)),
+    ...getConfusableGlyphs(glyph).map(other => runTrial('confusable', other, strokes)),
     ...createScribbles(random).map(scribble => runTrial('scribble', glyph, scribble)),
   ]);
 }

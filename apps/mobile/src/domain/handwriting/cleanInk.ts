@@ -1,26 +1,29 @@
+import max from 'lodash/max';
+
 import type { Point, Stroke } from '../../data/strokes/types';
 import { divideStroke, measureExtent, measureTotalLength, resampleStrokes } from './geometry';
 
 /** A finger can leave the canvas, but no screen extends this many canvas widths from its origin. */
 const MAXIMUM_COORDINATE = 8;
 const MAXIMUM_STROKE_POINT_COUNT = 400;
-const MAXIMUM_TAP_EXTENT = 0.008;
+/** As a fraction of the extent of the largest stroke. */
+const MAXIMUM_TAP_EXTENT = 0.035;
 /** The smoothing step, as a fraction of the extent of the ink. Larger values erase small notches. */
 const SMOOTHING_STEP = 0.035;
 const MAXIMUM_SMOOTHED_POINT_COUNT = 200;
 const MAXIMUM_SMOOTHING_PASS_COUNT = 4;
 /** A smoothing pass that keeps this fraction of the length found no jitter to remove. */
-const CONVERGED_LENGTH_RATIO = 0.94;
+const CONVERGED_LENGTH_RATIO = 0.92;
 
 /** False for NaN and infinite coordinates too. */
-function isReachable({ x, y }: Point): boolean {
+function isValidPoint({ x, y }: Point): boolean {
   return x * x + y * y < MAXIMUM_COORDINATE * MAXIMUM_COORDINATE;
 }
 
 /** Drops invalid points and empty strokes, and bounds the point count of each stroke. */
 export function cleanInk(strokes: Stroke[]): Stroke[] {
   return strokes
-    .map(stroke => stroke.filter(isReachable))
+    .map(stroke => stroke.filter(isValidPoint))
     .filter(stroke => stroke.length > 0)
     .map(stroke =>
       stroke.length > MAXIMUM_STROKE_POINT_COUNT
@@ -29,9 +32,11 @@ export function cleanInk(strokes: Stroke[]): Stroke[] {
     );
 }
 
-/** Drops the strokes that are too small to have a direction. */
+/** Drops accidental touches, during which a finger can slide a little. */
 export function removeTaps(strokes: Stroke[]): Stroke[] {
-  return strokes.filter(stroke => measureExtent([stroke]) > MAXIMUM_TAP_EXTENT);
+  const extents = strokes.map(stroke => measureExtent([stroke]));
+  const tapExtent = MAXIMUM_TAP_EXTENT * (max(extents) ?? 0);
+  return strokes.filter((_, index) => extents[index] > tapExtent);
 }
 
 function applyBinomialFilter(stroke: Stroke): Stroke {

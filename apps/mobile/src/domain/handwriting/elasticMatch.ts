@@ -10,8 +10,6 @@ const WARP_RADIUS = 2;
 const WARP_GAIN = 1.4;
 /** The normalized distance between the points of aligned strokes. */
 const ALIGNMENT_STEP = 0.25;
-/** Stray ink weighs more than missing ink, since quick writing drops small details. */
-const STRAY_ERROR_WEIGHT = 0.6;
 
 /** The nearest sample of the other shape, by position and orientation. */
 interface Correspondence {
@@ -141,9 +139,7 @@ export function matchElastically(ink: Shape, reference: Shape): ElasticMatch {
   const { forward, backward } = findCorrespondences(ink.samples, positions, reference.samples);
   const strayError = computeError(forward);
   const missingError = computeError(backward);
-  const error = Math.cbrt(
-    STRAY_ERROR_WEIGHT * strayError ** 3 + (1 - STRAY_ERROR_WEIGHT) * missingError ** 3,
-  );
+  const error = Math.cbrt((strayError ** 3 + missingError ** 3) / 2);
   return { controlPoints, positions, forward, backward, strayError, missingError, error };
 }
 

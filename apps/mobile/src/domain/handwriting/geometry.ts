@@ -1,8 +1,11 @@
 import { measureBounds } from '../../data/strokes/glyphShapes';
 import type { Point, Stroke } from '../../data/strokes/types';
 
+/** Avoids `Math.hypot`, which is slow on Hermes. */
 export function measureDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
+  const deltaX = first.x - second.x;
+  const deltaY = first.y - second.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 export function measureStrokeLength(stroke: Stroke): number {
@@ -25,6 +28,10 @@ export function measureExtent(strokes: Stroke[]): number {
 
 export function mapPoints(strokes: Stroke[], transformPoint: (point: Point) => Point): Stroke[] {
   return strokes.map(stroke => stroke.map(transformPoint));
+}
+
+export function reverseStroke(stroke: Stroke): Stroke {
+  return stroke.slice().reverse();
 }
 
 /** Returns the center of the bounding box. */

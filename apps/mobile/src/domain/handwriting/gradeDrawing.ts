@@ -29,7 +29,7 @@ function decideVerdict(
   return { score, isCorrect, fault: isCorrect ? null : (clearFault ?? { kind: 'offShape' }) };
 }
 
-function assessInPlace(
+function assessUnaligned(
   { strokes, strictness }: Drawing,
   modelStrokes: Stroke[],
   fault: DrawingFault | null,
@@ -85,12 +85,12 @@ export function gradeDrawing(rawDrawing: Drawing): DrawingGrade {
   if (glyph.endsWith(PHINTHU) && drawing.strokes.length > 0) {
     const dot =
       mode === 'free' ? centerStrokesOn(template.strokes, drawing.strokes) : template.strokes;
-    return { ...assessInPlace(drawing, dot, findDotFault(drawing.strokes)), tips: [] };
+    return { ...assessUnaligned(drawing, dot, findDotFault(drawing.strokes)), tips: [] };
   }
   const strokes = removeTaps(drawing.strokes);
   const inkFault = findInkFault(strokes);
   if (inkFault) {
-    return { ...assessInPlace(drawing, template.strokes, inkFault), tips: [] };
+    return { ...assessUnaligned(drawing, template.strokes, inkFault), tips: [] };
   }
   const analysis = analyzeStrokes(glyph, strokes, strictness);
   const assessment =

@@ -3,18 +3,18 @@ import { compareHistograms } from './histogram';
 import {
   getAcceptedReferences,
   getFaultyReferences,
-  getRivalReferences,
+  getCompetitorReferences,
   type Reference,
 } from './references';
 import type { Shape } from './shape';
 
 // The number of references of each kind that get an elastic match, which dominates grading time.
 const EXPECTED_CANDIDATE_COUNT = 2;
-const RIVAL_CANDIDATE_COUNT = 3;
+const COMPETITOR_CANDIDATE_COUNT = 3;
 const FAULTY_CANDIDATE_COUNT = 1;
-/** A reference whose histogram is this many times farther than another's is not worth matching. */
+/** A reference whose histogram is this many times farther than another's is pruned. */
 const SHORTLIST_RATIO = 1.15;
-/** Wider, because the rival that a faulty variant has to beat may yet be penalized. */
+/** Larger, because `findShapeFault` can add a penalty to the distance of the competitor. */
 const FAULTY_SHORTLIST_RATIO = 1.35;
 
 interface Candidate {
@@ -36,7 +36,7 @@ export interface Recognition {
   /** The shape of the displayed template, which `expected` need not be. */
   template: Shape;
   expected: Comparison;
-  rival: Comparison | undefined;
+  competitor: Comparison | undefined;
   faulty: Comparison | undefined;
 }
 
@@ -85,10 +85,15 @@ export function recognizeShape(ink: Shape, glyph: string): Recognition {
   const references = getAcceptedReferences(glyph);
   const [expected] = rankReferences(ink, references, EXPECTED_CANDIDATE_COUNT);
   const bound = SHORTLIST_RATIO * expected.histogramDistance;
-  const [rival] = rankReferences(ink, getRivalReferences(glyph), RIVAL_CANDIDATE_COUNT, bound);
+  const [competitor] = rankReferences(
+    ink,
+    getCompetitorReferences(glyph),
+    COMPETITOR_CANDIDATE_COUNT,
+    bound,
+  );
   const faultyBound = Math.min(
     bound,
-    FAULTY_SHORTLIST_RATIO * (rival?.histogramDistance ?? Infinity),
+    FAULTY_SHORTLIST_RATIO * (competitor?.histogramDistance ?? Infinity),
   );
   const [faulty] = rankReferences(
     ink,
@@ -96,7 +101,7 @@ export function recognizeShape(ink: Shape, glyph: string): Recognition {
     FAULTY_CANDIDATE_COUNT,
     faultyBound,
   );
-  return { ink, template: references[0].shape, expected, rival, faulty };
+  return { ink, template: references[0].shape, expected, competitor, faulty };
 }
 
 /** Returns the match of the ink to the displayed template. */

@@ -15,6 +15,17 @@ describe('reference shapes', () => {
     expect(rejectedGlyphs).toEqual([]);
   });
 
+  it.each(['ค', 'ด', 'ถ', 'อ', '๑'])(
+    'reject the mirror image of every handwritten form of %s',
+    glyph => {
+      const acceptedForms = getHandwrittenForms(glyph).filter(form => {
+        const strokes = mapPoints(form, ({ x, y }) => ({ x: 1 - x / 110, y: y / 110 }));
+        return gradeDrawing({ glyph, strokes, mode: 'free', strictness: 'lenient' }).isCorrect;
+      });
+      expect(acceptedForms).toEqual([]);
+    },
+  );
+
   it('omit the faulty variants of a straight stroke, which have its own shape', () => {
     expect(getFaultyReferences('่')).toEqual([]);
   });

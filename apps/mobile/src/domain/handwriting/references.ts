@@ -7,10 +7,10 @@ import { getHandwrittenForms } from '../../data/handwrittenForms';
 import { getStrokeTemplate, TEMPLATE_CODE_POINTS, VOWEL_FORM_GLYPHS } from '../../data/strokes';
 import { PLACEHOLDER } from '../../data/strokes/glyphLayout';
 import type { Stroke } from '../../data/strokes/types';
-import { mapPoints, truncateStrokes } from './geometry';
+import { truncateStrokes } from './geometry';
 import { compareHistograms } from './histogram';
-import { createScribbleForms } from './scribbleForms';
-import { describeShape, type Shape } from './shape';
+import { createGeometricForms, createScribbleForms } from './rejectedForms';
+import { describeShape, mirrorShape, type Shape } from './shape';
 
 /** U+0E3A is a dot, which has no shape to recognize. */
 export const PHINTHU = 'ฺ';
@@ -23,15 +23,15 @@ const EQUIVALENT_GLYPHS = [
 ];
 
 /** The fractions of a template's length at which its unfinished variants end. */
-const UNFINISHED_FRACTIONS = [0.75, 0.62, 0.5];
+const UNFINISHED_FRACTIONS = [0.75, 0.62, 0.5, 0.35];
 /** A variant nearer than this to its template is the same shape, as a mirrored ๐ is. */
 const MINIMUM_VARIANT_DISTANCE = 0.2;
 
 /** A shape that ink is compared with: `glyph` written properly or with a typical fault. */
 export interface Reference {
-  /** Empty for a scribble. */
+  /** Empty for a scribble or a geometric figure. */
   glyph: string;
-  kind: 'template' | 'handwritten' | 'mirrored' | 'unfinished' | 'scribble';
+  kind: 'wellFormed' | 'mirrored' | 'unfinished' | 'scribble' | 'offShape';
   shape: Shape;
 }
 
@@ -45,10 +45,11 @@ export function getCanonicalGlyph(glyph: string): string {
   return codePoints.length === 1 ? codePoints : glyph;
 }
 
-const getOwnReferences = memoize((glyph: string): Reference[] => [
-  createReference(glyph, 'template', getStrokeTemplate(glyph).strokes),
-  ...getHandwrittenForms(glyph).map(strokes => createReference(glyph, 'handwritten', strokes)),
-]);
+const getOwnReferences = memoize((glyph: string): Reference[] =>
+  [getStrokeTemplate(glyph).strokes, ...getHandwrittenForms(glyph)].map(strokes =>
+    createReference(glyph, 'wellFormed', strokes),
+  ),
+);
 
 /** Returns the shapes that are accepted for a canonical glyph. The first is its stroke template. */
 export const getAcceptedReferences = memoize((glyph: string): Reference[] => {
@@ -56,17 +57,18 @@ export const getAcceptedReferences = memoize((glyph: string): Reference[] => {
   return uniq([glyph, ...equivalentGlyphs]).flatMap(other => getOwnReferences(other));
 });
 
-/** Returns the accepted shapes of every glyph, and the scribbles. */
+/** Returns the accepted shapes of every glyph, and the forms that are no glyph. */
 export const getAllReferences = once((): Reference[] => {
   const glyphs = uniq([...TEMPLATE_CODE_POINTS, ...VOWEL_FORM_GLYPHS.map(getCanonicalGlyph)]);
   return [
     ...glyphs.filter(glyph => glyph !== PHINTHU).flatMap(glyph => getOwnReferences(glyph)),
     ...createScribbleForms().map(strokes => createReference('', 'scribble', strokes)),
+    ...createGeometricForms().map(strokes => createReference('', 'offShape', strokes)),
   ];
 });
 
 /** Returns the shapes that a canonical glyph can be mistaken for. */
-export const getRivalReferences = memoize((glyph: string): Reference[] =>
+export const getCompetitorReferences = memoize((glyph: string): Reference[] =>
   difference(getAllReferences(), getAcceptedReferences(glyph)),
 );
 
@@ -82,18 +84,19 @@ function listUnfinishedForms(glyph: string): Stroke[][] {
   ].filter(form => form.length > 0);
 }
 
-/** Returns the mirrored and unfinished variants of the template of a canonical glyph. */
+/** Returns the mirrored and unfinished variants of a canonical glyph. */
 export const getFaultyReferences = memoize((glyph: string): Reference[] => {
-  const [template] = getAcceptedReferences(glyph);
-  const mirroredStrokes = mapPoints(getStrokeTemplate(glyph).strokes, ({ x, y }) => ({
-    x: 1 - x,
-    y,
-  }));
+  const shapes = getOwnReferences(glyph).map(reference => reference.shape);
+  const [template] = shapes;
+  const mirroredShapes = [
+    ...shapes.map(shape => mirrorShape(shape, 'x')),
+    mirrorShape(template, 'y'),
+  ];
   return [
-    createReference(glyph, 'mirrored', mirroredStrokes),
+    ...mirroredShapes.map((shape): Reference => ({ glyph, kind: 'mirrored', shape })),
     ...listUnfinishedForms(glyph).map(strokes => createReference(glyph, 'unfinished', strokes)),
   ].filter(
     ({ shape }) =>
-      compareHistograms(shape.histogram, template.shape.histogram) > MINIMUM_VARIANT_DISTANCE,
+      compareHistograms(shape.histogram, template.histogram) > MINIMUM_VARIANT_DISTANCE,
   );
 });

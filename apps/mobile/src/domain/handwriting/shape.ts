@@ -1,7 +1,7 @@
 import type { Point, Stroke } from '../../data/strokes/types';
 import { smoothStrokes } from './cleanInk';
 import { computeFrame, type Frame, normalizeStrokes } from './frame';
-import { divideStroke, measureStrokeLength, measureTotalLength } from './geometry';
+import { divideStroke, mapPoints, measureStrokeLength, measureTotalLength } from './geometry';
 import { computeHistogram } from './histogram';
 
 /** Matching time grows with the square of this count. */
@@ -47,13 +47,26 @@ function sampleStroke(stroke: Stroke, strokeIndex: number, step: number): Sample
   return samples;
 }
 
-/** `sourceStrokes` must not be empty. */
-export function describeShape(sourceStrokes: Stroke[]): Shape {
-  const smoothedStrokes = smoothStrokes(sourceStrokes);
-  const frame = computeFrame(smoothedStrokes);
-  const strokes = normalizeStrokes(smoothedStrokes, frame);
+function describeNormalizedStrokes(strokes: Stroke[], frame: Frame): Shape {
   const length = measureTotalLength(strokes);
   const step = Math.max(MINIMUM_SAMPLE_STEP, length / MAXIMUM_SAMPLE_COUNT);
   const samples = strokes.flatMap((stroke, index) => sampleStroke(stroke, index, step));
   return { frame, strokes, length, samples, histogram: computeHistogram(samples) };
+}
+
+/** `strokes` must not be empty. */
+export function describeShape(strokes: Stroke[]): Shape {
+  const smoothedStrokes = smoothStrokes(strokes);
+  const frame = computeFrame(smoothedStrokes);
+  return describeNormalizedStrokes(normalizeStrokes(smoothedStrokes, frame), frame);
+}
+
+/** Negates one normalized coordinate. This is faster than describing the mirrored strokes. */
+export function mirrorShape({ strokes, frame }: Shape, coordinate: 'x' | 'y'): Shape {
+  const mirrorPoint = ({ x, y }: Point): Point =>
+    coordinate === 'x' ? { x: -x, y } : { x, y: -y };
+  return describeNormalizedStrokes(mapPoints(strokes, mirrorPoint), {
+    ...frame,
+    slant: -frame.slant,
+  });
 }

@@ -1,4 +1,5 @@
 import meanBy from 'lodash/meanBy';
+import range from 'lodash/range';
 import times from 'lodash/times';
 
 import { createRandomSource, type RandomSource } from '../../../../../tools/handwriting/random';
@@ -58,6 +59,15 @@ describe('gradeDrawing with simulated writers', () => {
         );
       });
     expect(acceptedGlyphs).toEqual([]);
+  });
+
+  it('fails เ◌ีย without เ wherever ย is split into two strokes', () => {
+    const [, body, stem, consonant] = getStrokeTemplate('เ◌ีย').strokes;
+    const acceptedIndices = range(5, consonant.length - 5, 2).filter(index => {
+      const strokes = [body, stem, consonant.slice(0, index + 1), consonant.slice(index)];
+      return isAccepted('เ◌ีย', strokes, 'free', 'lenient');
+    });
+    expect(acceptedIndices).toEqual([]);
   });
 
   it('accepts at most 1% of scribbles for consonants and digits on lenient', () => {

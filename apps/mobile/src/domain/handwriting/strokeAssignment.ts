@@ -1,3 +1,7 @@
+import isEqual from 'lodash/isEqual';
+import range from 'lodash/range';
+import uniqWith from 'lodash/uniqWith';
+
 import { type Bounds, measureBounds } from '../../data/strokes/glyphShapes';
 import type { Stroke } from '../../data/strokes/types';
 import { smoothStrokes } from './cleanInk';
@@ -8,6 +12,8 @@ const POSITION_WEIGHT = 0.4;
 const LENGTH_WEIGHT = 0.5;
 /** Exceeds the cost of any non-empty group. */
 const EMPTY_GROUP_COST = 100;
+/** Hill climbing takes cubic time, so more strokes than this keep their initial assignment. */
+const MAXIMUM_SEARCH_STROKE_COUNT = 16;
 
 /** The bounding box and length of some strokes, relative to the whole drawing's center and length. */
 interface Summary extends Bounds {
@@ -54,6 +60,12 @@ function compareSummaries(first: Summary, second: Summary): number {
   );
 }
 
+/** Returns how far `stroke` extends beyond the bounding box of `target`. */
+function measureOverflow(stroke: Summary, target: Summary): number {
+  const { minX, maxX, minY, maxY } = mergeSummaries(stroke, target);
+  return target.minX - minX + (maxX - target.maxX) + (target.minY - minY) + (maxY - target.maxY);
+}
+
 /** `assignment` holds the index of a target for each stroke. */
 function computeCost(assignment: number[], strokes: Summary[], targets: Summary[]): number {
   const groups: (Summary | undefined)[] = [];
@@ -88,23 +100,30 @@ function findMinimumIndex(values: number[]): number {
 
 /**
  * Partitions `strokes` into one group for each of `targetGroups`, by hill climbing on position and
- * size. The order in which the strokes were written has no effect. No group is empty, provided
- * that there are at least as many strokes as groups.
+ * size. The order in which the strokes were written has no effect. A group can be empty.
  */
 export function assignStrokes(strokes: Stroke[], targetGroups: Stroke[][]): Stroke[][] {
   const summaries = summarizeGroups(strokes.map(stroke => [stroke]));
   const targets = summarizeGroups(targetGroups);
+  const selectMinimumCost = (options: number[][]): number[] =>
+    options[findMinimumIndex(options.map(option => computeCost(option, summaries, targets)))];
   const improveAssignment = (current: number[]): number[] => {
-    const options = [current, ...listNeighbors(current, targets.length)];
-    const bestIndex = findMinimumIndex(
-      options.map(option => computeCost(option, summaries, targets)),
-    );
-    return bestIndex === 0 ? current : improveAssignment(options[bestIndex]);
+    const best = selectMinimumCost([current, ...listNeighbors(current, targets.length)]);
+    return best === current ? current : improveAssignment(best);
   };
-  const assignment = improveAssignment(
-    summaries.map(summary =>
-      findMinimumIndex(targets.map(target => compareSummaries(summary, target))),
+  // Similarity initializes complete components well, and containment their fragments.
+  const initialAssignments = uniqWith(
+    [compareSummaries, measureOverflow].map(compare =>
+      summaries.map(summary => findMinimumIndex(targets.map(target => compare(summary, target)))),
     ),
+    isEqual,
   );
-  return targets.map((_, target) => strokes.filter((__, index) => assignment[index] === target));
+  const assignment = selectMinimumCost(
+    strokes.length > MAXIMUM_SEARCH_STROKE_COUNT
+      ? initialAssignments
+      : initialAssignments.map(improveAssignment),
+  );
+  return range(targets.length).map(target =>
+    strokes.filter((_, index) => assignment[index] === target),
+  );
 }

@@ -3,8 +3,10 @@ import sumBy from 'lodash/sumBy';
 import { getStrokeTemplate } from '../../data/strokes';
 import type { Stroke, StrokeTemplate } from '../../data/strokes/types';
 import type { WrittenComponent } from './analysis';
+import { type ElasticMatch, matchElastically } from './elasticMatch';
 import { measureDistance } from './geometry';
 import { matchTemplate } from './recognition';
+import { describeShape, type Shape } from './shape';
 import type { DrawingTip } from './types';
 
 /** In normalized coordinates, where a glyph is about 3.5 high. A larger one gives fewer tips. */
@@ -24,6 +26,19 @@ interface Loop {
   length: number;
 }
 
+/** One component in its written order and direction, compared with its template. */
+interface Movement {
+  /** Indices into the template's strokes. */
+  strokeIndices: number[];
+  ink: Shape;
+  template: Shape;
+  /** The accepted shape that is nearest to `ink`. */
+  nearestShape: Shape;
+  /** The match of `ink` to `template`. */
+  match: ElasticMatch;
+  templateHead: Loop | null;
+}
+
 function findFirstLoop(stroke: Stroke): Loop | null {
   let turn = 0;
   let length = 0;
@@ -41,44 +56,61 @@ function findFirstLoop(stroke: Stroke): Loop | null {
   return null;
 }
 
-function isStartWrong({ recognition: { ink, template, expected } }: WrittenComponent): boolean {
-  return [template, expected.reference.shape].every(
-    shape => measureDistance(ink.strokes[0][0], shape.strokes[0][0]) > START_TOLERANCE,
+function describeMovement({ component, strokes, recognition }: WrittenComponent): Movement {
+  const { template, expected } = recognition;
+  // Joining can reverse and reorder strokes, so joined ink is described again as it was written.
+  const isJoined = recognition.ink.strokes.length < strokes.length;
+  const ink = isJoined ? describeShape(strokes) : recognition.ink;
+  const [{ firstLoop }] = getStrokeTemplate(component.glyph).parts;
+  return {
+    strokeIndices: component.strokeIndices,
+    ink,
+    template,
+    nearestShape: expected.reference.shape,
+    match: isJoined ? matchElastically(ink, template) : matchTemplate(recognition),
+    templateHead: firstLoop && findFirstLoop(template.strokes[0]),
+  };
+}
+
+function isHeadSample({ template, templateHead }: Movement, sampleIndex: number): boolean {
+  return sampleIndex / template.samples.length < (templateHead?.length ?? 0) / template.length;
+}
+
+/** Any point of the head is a correct start. */
+function isStartWrong(movement: Movement): boolean {
+  const { ink, template, nearestShape, match } = movement;
+  return (
+    !isHeadSample(movement, match.forward[0].index) &&
+    [template, nearestShape].every(
+      shape => measureDistance(ink.strokes[0][0], shape.strokes[0][0]) > START_TOLERANCE,
+    )
   );
 }
 
-function findTemplateHead(written: WrittenComponent): Loop | null {
-  const [{ firstLoop }] = getStrokeTemplate(written.component.glyph).parts;
-  return firstLoop && findFirstLoop(written.recognition.template.strokes[0]);
-}
-
-function isHeadReversed(written: WrittenComponent): boolean {
-  const head = findTemplateHead(written);
-  const loop = findFirstLoop(written.recognition.ink.strokes[0]);
+function isHeadReversed(movement: Movement): boolean {
+  const { ink, templateHead } = movement;
+  const loop = findFirstLoop(ink.strokes[0]);
   return (
-    head !== null &&
+    templateHead !== null &&
     loop !== null &&
-    loop.isClockwise !== head.isClockwise &&
-    loop.length < MAXIMUM_HEAD_LENGTH_RATIO * head.length &&
-    !isStartWrong(written)
+    loop.isClockwise !== templateHead.isClockwise &&
+    loop.length < MAXIMUM_HEAD_LENGTH_RATIO * templateHead.length &&
+    !isStartWrong(movement)
   );
 }
 
 /** Returns the indices of the template's strokes along which the ink mostly runs backward. */
-function findReversedStrokeIndices(written: WrittenComponent): number[] {
-  const { strokeIndices } = written.component;
-  const inkSamples = written.recognition.ink.samples;
-  const { samples, length } = written.recognition.template;
-  // The head has a tip of its own, and is most of a mark such as U+0E38.
-  const headSampleCount = (samples.length * (findTemplateHead(written)?.length ?? 0)) / length;
-  const agreements = strokeIndices.map(() => 0);
-  matchTemplate(written.recognition).forward.forEach(({ index }, inkIndex) => {
-    if (index >= headSampleCount) {
-      const { strokeIndex, angle } = samples[index];
-      agreements[strokeIndex] += Math.cos(angle - inkSamples[inkIndex].angle) + DIRECTION_BIAS;
+function findReversedStrokeIndices(movement: Movement): number[] {
+  const { strokeIndices, ink, template, match } = movement;
+  const cosineSums = strokeIndices.map(() => 0);
+  match.forward.forEach(({ index }, inkIndex) => {
+    // The head has a tip of its own, and is most of a mark such as U+0E38.
+    if (!isHeadSample(movement, index)) {
+      const { strokeIndex, angle } = template.samples[index];
+      cosineSums[strokeIndex] += Math.cos(angle - ink.samples[inkIndex].angle) + DIRECTION_BIAS;
     }
   });
-  return strokeIndices.filter((_, index) => agreements[index] < 0);
+  return strokeIndices.filter((_, index) => cosineSums[index] < 0);
 }
 
 /** Returns advice on how the components of `template` were written. It never affects the score. */
@@ -88,20 +120,21 @@ export function findTips(
   writtenComponents: WrittenComponent[],
 ): DrawingTip[] {
   const { glyph, parts } = template;
+  const movements = writtenComponents.map(describeMovement);
   const disputedIndices = parts.flatMap(part => part.disputedStrokeIndices);
   const isUndisputed = (strokeIndex: number): boolean => !disputedIndices.includes(strokeIndex);
-  const undisputedComponents = writtenComponents.filter(({ component }) =>
-    isUndisputed(component.strokeIndices[0]),
+  const undisputedMovements = movements.filter(({ strokeIndices }) =>
+    isUndisputed(strokeIndices[0]),
   );
   const startsWithLaterComponent =
     isUndisputed(0) && writtenComponents[0].strokes[0] !== strokes[0];
-  const isReversed = writtenComponents
+  const isReversed = movements
     .flatMap(findReversedStrokeIndices)
     .some(index => isUndisputed(index) || glyph.endsWith(MAI_CHATTAWA));
   const conditions: [DrawingTip, boolean][] = [
-    ['wrongStart', startsWithLaterComponent || undisputedComponents.some(isStartWrong)],
+    ['wrongStart', startsWithLaterComponent || undisputedMovements.some(isStartWrong)],
     ['reversedDirection', isReversed],
-    ['wrongLoopDirection', !isReversed && undisputedComponents.some(isHeadReversed)],
+    ['wrongLoopDirection', !isReversed && undisputedMovements.some(isHeadReversed)],
     ['tooManyStrokes', strokes.length > sumBy(parts, part => part.maximumStrokeCount)],
   ];
   return conditions.filter(([, applies]) => applies).map(([tip]) => tip);

@@ -29,11 +29,25 @@ function createSpirals(turnCount: number): Stroke[] {
   );
 }
 
-/** Returns the doodles that come close enough to a glyph to pass for untidy writing. */
+/** Returns the scribbles that are near enough to some glyph to pass without a competitor. */
 export function createScribbleForms(): Stroke[][] {
   const strokes = [
     ...ZIGZAG_SEGMENT_COUNTS.flatMap(createZigzags),
     ...SPIRAL_TURN_COUNTS.flatMap(createSpirals),
   ];
   return strokes.map(stroke => [stroke]);
+}
+
+/** Returns a square, a triangle and a diagonal cross, which would otherwise pass for บ, ฎ and ซ. */
+export function createGeometricForms(): Stroke[][] {
+  const [topLeft, topCenter, topRight] = [0, 0.5, 1].map(x => ({ x, y: 0 }));
+  const [bottomLeft, bottomRight] = [0, 1].map(x => ({ x, y: 1 }));
+  return [
+    [[topLeft, topRight, bottomRight, bottomLeft, topLeft]],
+    [[topCenter, bottomRight, bottomLeft, topCenter]],
+    [
+      [topLeft, bottomRight],
+      [topRight, bottomLeft],
+    ],
+  ];
 }
