@@ -45,7 +45,7 @@ export function Button({
       disabled={isDisabled}
       className={clsx(
         'flex-row items-center justify-center gap-2 rounded-control py-1',
-        isCompact ? 'min-h-target px-3.5' : 'min-h-button px-4',
+        isCompact ? 'min-h-target px-3' : 'min-h-button px-4',
         appearance.className,
         className,
       )}

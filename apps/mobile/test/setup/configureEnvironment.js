@@ -9,13 +9,15 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The tests use real timers for SQL and HTTP, so the app's own timers also fire between act() calls.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 const consoleSpies = [jest.spyOn(console, 'warn'), jest.spyOn(console, 'error')];
 
 afterEach(() => {
-  // Whether a toast's timer fires outside act() depends on the machine's speed.
-  const calls = consoleSpies
-    .flatMap(spy => spy.mock.calls)
-    .filter(([message]) => !String(message).includes('not wrapped in act'));
+  const calls = consoleSpies.flatMap(spy => spy.mock.calls);
   jest.clearAllMocks();
   if (calls.length > 0) {
     throw new Error(

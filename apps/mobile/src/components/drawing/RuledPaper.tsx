@@ -23,11 +23,11 @@ function RuledLine({ y, isDashed = false }: { y: number; isDashed?: boolean }): 
   );
 }
 
-/** Returns the top and the height of the part of the unit square that the template uses. */
-function getOccupiedBand({ strokes, baselineY, bodyHeightY }: StrokeTemplate): [number, number] {
+/** Returns the left, top, width and height of the area that the template uses, with a margin. */
+function getCroppedArea({ strokes, baselineY, bodyHeightY }: StrokeTemplate): number[] {
   const yValues = [baselineY, bodyHeightY, ...strokes.flat().map(({ y }) => y)];
   const top = Math.min(...yValues) - CROP_MARGIN;
-  return [top, Math.max(...yValues) + CROP_MARGIN - top];
+  return [-CROP_MARGIN, top, 1 + 2 * CROP_MARGIN, Math.max(...yValues) + CROP_MARGIN - top];
 }
 
 interface RuledPaperProps extends PropsWithChildren {
@@ -38,14 +38,14 @@ interface RuledPaperProps extends PropsWithChildren {
 
 /** Fills its parent with the template's ruled lines and ◌, and centres the unit square in it. */
 export function RuledPaper({ template, isCropped = false, children }: RuledPaperProps): ReactNode {
-  const [top, height] = isCropped ? getOccupiedBand(template) : [0, 1];
+  const area = isCropped ? getCroppedArea(template) : [0, 0, 1, 1];
   const palette = usePalette();
   const { baselineY, bodyHeightY, placeholder } = template;
   return (
     <Svg
       width="100%"
       height="100%"
-      viewBox={`0 ${top * VIEW_SIZE} ${VIEW_SIZE} ${height * VIEW_SIZE}`}
+      viewBox={area.map(length => length * VIEW_SIZE).join(' ')}
       aria-hidden
     >
       <RuledLine y={bodyHeightY} />

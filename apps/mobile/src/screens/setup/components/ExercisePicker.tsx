@@ -45,7 +45,7 @@ function ExerciseCard({ exerciseType, value, onChange, children }: ExerciseCardP
         isSelected ? 'border-2 border-brand bg-brand-subtle' : 'border border-line bg-surface p-px',
       )}
     >
-      <View className="py-2.5 pl-3 pr-1">
+      <View className="py-2 pl-3 pr-1">
         {children}
         <Typography variant="heading">{EXERCISE_LABELS[exerciseType]}</Typography>
         <Typography variant="caption" color="secondary">

@@ -91,7 +91,7 @@ export function CatalogueRow({ entry, canDownload }: CatalogueRowProps): ReactNo
 
   return (
     <View className="gap-2 border-b border-line py-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-center gap-2.5">
         <PictureTile name={getCollectionPictureName(id, topic)} />
         <View className="flex-1 gap-0.5">
           <Typography variant="heading">{title}</Typography>
