@@ -1,31 +1,21 @@
-import chunk from 'lodash/chunk';
-
 import { transformStrokes } from '../../../../../tools/handwriting/simulatedWriting';
 import { EVALUATION_GROUPS, getConfusableGlyphs } from '../../../../../tools/handwriting/trials';
-import { getStrokeTemplate, TEMPLATE_CODE_POINTS, VOWEL_FORM_GLYPHS } from '../../data/strokes';
+import {
+  createPolyline,
+  getStrokes,
+  GLYPHS,
+  GRADER_SETTINGS,
+} from '../../../test/fixtures/handwritingFixtures';
+import { TEMPLATE_CODE_POINTS } from '../../data/strokes';
 import type { Stroke } from '../../data/strokes/types';
 import { truncateStrokes } from './geometry';
 import { gradeDrawing, prepareGrader } from './gradeDrawing';
-import type { DrawingMode, Strictness } from './types';
 
-const GLYPHS = [...TEMPLATE_CODE_POINTS, ...VOWEL_FORM_GLYPHS, '◌่', '◌๋'];
 const LETTERS = TEMPLATE_CODE_POINTS.filter(glyph => /[ก-ฮ๐-๙]/.test(glyph));
-const SETTINGS: [DrawingMode, Strictness][] = [
-  ['trace', 'lenient'],
-  ['trace', 'normal'],
-  ['free', 'lenient'],
-  ['free', 'normal'],
-];
-
-const getStrokes = (glyph: string) => getStrokeTemplate(glyph).strokes;
-
-function createPolyline(coordinates: number[]): Stroke {
-  return chunk(coordinates, 2).map(([x, y]) => ({ x, y }));
-}
 
 beforeAll(prepareGrader);
 
-describe.each(SETTINGS)('faults in %s mode on %s', (mode, strictness) => {
+describe.each(GRADER_SETTINGS)('faults in %s mode on %s', (mode, strictness) => {
   const gradeStrokes = (glyph: string, strokes: Stroke[]) =>
     gradeDrawing({ glyph, strokes, mode, strictness });
 

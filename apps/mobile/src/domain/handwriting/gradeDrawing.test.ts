@@ -1,31 +1,21 @@
 import fc from 'fast-check';
-import chunk from 'lodash/chunk';
 
 import { createRandomSource } from '../../../../../tools/handwriting/random';
 import {
   simulateFinger,
   transformStrokes,
 } from '../../../../../tools/handwriting/simulatedWriting';
-import { getStrokeTemplate, TEMPLATE_CODE_POINTS, VOWEL_FORM_GLYPHS } from '../../data/strokes';
+import {
+  createPolyline,
+  getStrokes,
+  GLYPHS,
+  GRADER_SETTINGS,
+} from '../../../test/fixtures/handwritingFixtures';
 import type { Stroke } from '../../data/strokes/types';
 import { divideStroke, reverseStroke, truncateStrokes } from './geometry';
 import { gradeDrawing, prepareGrader } from './gradeDrawing';
 import { computeOverlapScore } from './overlapScore';
-import type { DrawingMode, Strictness } from './types';
-
-const GLYPHS = [...TEMPLATE_CODE_POINTS, ...VOWEL_FORM_GLYPHS, '◌่', '◌๋'];
-const SETTINGS: [DrawingMode, Strictness][] = [
-  ['trace', 'lenient'],
-  ['trace', 'normal'],
-  ['free', 'lenient'],
-  ['free', 'normal'],
-];
-
-const getStrokes = (glyph: string) => getStrokeTemplate(glyph).strokes;
-
-function createPolyline(coordinates: number[]): Stroke {
-  return chunk(coordinates, 2).map(([x, y]) => ({ x, y }));
-}
+import type { Strictness } from './types';
 
 function splitStroke(stroke: Stroke): Stroke[] {
   const index = Math.round(stroke.length / 3);
@@ -34,7 +24,7 @@ function splitStroke(stroke: Stroke): Stroke[] {
 
 beforeAll(prepareGrader);
 
-describe.each(SETTINGS)('gradeDrawing in %s mode on %s', (mode, strictness) => {
+describe.each(GRADER_SETTINGS)('gradeDrawing in %s mode on %s', (mode, strictness) => {
   const gradeStrokes = (glyph: string, strokes: Stroke[]) =>
     gradeDrawing({ glyph, strokes, mode, strictness });
 
