@@ -39,7 +39,7 @@ export interface WordReader {
   getCommonWordsByRank(rankIndices: number[]): Promise<Word[]>;
   /** The best-ranked common word of each spelling that has one, in the order of `spellings`. */
   getCommonWordsBySpelling(spellings: string[]): Promise<Word[]>;
-  /** Those of `wordIds` whose meaning also belongs to a word with another spelling. */
+  /** Those of `wordIds` whose meaning is the meaning, or one sense, of a word spelt differently. */
   getIdsWithSharedMeaning(wordIds: string[]): Promise<string[]>;
 }
 

@@ -148,6 +148,19 @@ test('getCommonWordsBySpelling ignores own words', async () => {
   expect(getIds(words)).toEqual(['eat', 'rice']);
 });
 
+test.each(['alms; to eat', 'to eat (polite)'])(
+  'getIdsWithSharedMeaning finds "to eat" as a sense of %j',
+  async meaning => {
+    await repository.words.createWord(buildWordInput({ thai: 'ทาน', meaning }));
+    expect(await repository.words.getIdsWithSharedMeaning(['eat'])).toEqual(['eat']);
+  },
+);
+
+test('getIdsWithSharedMeaning ignores a meaning that is only part of a sense', async () => {
+  await repository.words.createWord(buildWordInput({ thai: 'นา', meaning: 'rice field, paddy' }));
+  expect(await repository.words.getIdsWithSharedMeaning(['rice'])).toEqual([]);
+});
+
 test('getIdsWithSharedMeaning returns the requested words that have a synonym', async () => {
   await repository.words.createWord(buildWordInput({ thai: 'ทาน', meaning: 'To eat' }));
   expect(await repository.words.getIdsWithSharedMeaning(['rice', 'eat'])).toEqual(['eat']);

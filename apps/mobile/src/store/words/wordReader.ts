@@ -42,14 +42,20 @@ export function createWordReader(context: StoreContext): WordReader {
       ),
 
     async getIdsWithSharedMeaning(wordIds) {
+      // The second SELECT searches inside the meanings that have several senses or a qualifier.
       const rows = await context.connection.execute<{ id: string }>(
-        `WITH requested AS (
-           SELECT id, meaning_key FROM words WHERE id IN (SELECT value FROM json_each(?))
+        `WITH requested AS MATERIALIZED (
+           SELECT id, thai, meaning_key, '| ' || meaning_key || ' |' AS sense_key
+           FROM words WHERE id IN (SELECT value FROM json_each(?))
          )
          SELECT id FROM requested WHERE meaning_key IN (
            SELECT meaning_key FROM words WHERE meaning_key IN (SELECT meaning_key FROM requested)
            GROUP BY meaning_key HAVING count(DISTINCT thai) > 1
-         )`,
+         )
+         UNION
+         SELECT requested.id FROM words CROSS JOIN requested
+         WHERE words.meaning_key GLOB '*[,;/(]*'
+           AND instr(words.meaning_search_key, sense_key) AND words.thai <> requested.thai`,
         [JSON.stringify(wordIds)],
       );
       return rows.map(row => row.id);
