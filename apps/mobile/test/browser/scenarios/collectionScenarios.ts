@@ -22,6 +22,9 @@ export const COLLECTION_SCENARIOS: Record<string, Scenario> = {
     await app.fillField('Search words', 'rice');
     await app.tapControl(/^ข้าว, /, 'checkbox');
     await inspectState('add-words');
+    await app.tapControl('Back');
+    await inspectState('discard-selection-sheet');
+    await app.tapControl('Keep choosing');
     await app.tapControl('Add 1 word');
     await app.tapControl('Remove words');
     await inspectState('detail-removing');
@@ -70,6 +73,12 @@ export const COLLECTION_SCENARIOS: Record<string, Scenario> = {
     await inspectState('loading');
     await reopenCatalogue(app, { catalogueMode: 'error' });
     await inspectState('unreachable-empty');
+    await app.page.route('**/catalogue.json', route => route.fulfill({ json: { entries: [] } }), {
+      times: 1,
+    });
+    await app.tapControl('Try again');
+    await app.getText('No collections on offer').waitFor();
+    await inspectState('no-entries');
     await reopenCatalogue(app, { catalogueMode: 'slow' });
     await app.tapControl('Download Street food');
     await app.getText(/^[2-7]\d%$/).waitFor();

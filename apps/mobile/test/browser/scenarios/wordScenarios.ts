@@ -76,6 +76,21 @@ export const WORD_SCENARIOS: Record<string, Scenario> = {
     await inspectState('delete-sheet');
   },
 
+  'deleted-word': async (app, inspectState) => {
+    await app.launchApp('sample');
+    await app.tapControl('Words', 'tab');
+    await app.tapControl(/^จิ้งจก, /);
+    await app.tapControl('Write it');
+    await app.writeWord('จิ้งจก');
+    await app.goToNextStep();
+    await inspectState('writing-summary');
+    for (const name of [/^จิ้งจก, /, 'Edit', 'Delete word', 'Delete', 'Done']) {
+      await app.tapControl(name);
+    }
+    await app.getText('This word was deleted').waitFor();
+    await inspectState('detail');
+  },
+
   'longest-text': async (app, inspectState) => {
     const words = [...'กดนบ'].map((letter, index) => ({
       thai: LONGEST_THAI.slice(0, -1) + letter,
