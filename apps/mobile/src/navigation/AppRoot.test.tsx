@@ -3,6 +3,7 @@ import { pressControl } from '../../test/interactions';
 import { renderApp, restartApp } from '../../test/renderApp';
 import { commonWordList } from '../data/commonWordList';
 import * as strokes from '../data/strokes';
+import * as appStack from './AppStack';
 
 function renderWithFailingDatabase() {
   return renderApp({
@@ -26,6 +27,22 @@ test('the splash screen hides even when the database cannot open', async () => {
   const { services } = await renderWithFailingDatabase();
 
   expect(services.splashScreen.hideSplash).toHaveBeenCalledTimes(1);
+});
+
+test('the splash screen hides when the first render of the screens throws', async () => {
+  // React logs the error that the boundary catches.
+  const logError = jest.mocked(console.error).mockImplementationOnce(() => {});
+
+  const renderStack = jest.spyOn(appStack, 'AppStack').mockImplementation(() => {
+    throw new Error('AppStack failed to render');
+  });
+
+  const { services } = await renderApp();
+  renderStack.mockRestore();
+  logError.mockClear();
+
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  expect(services.splashScreen.hideSplash).toHaveBeenCalled();
 });
 
 test('an ordinary launch loads no word list, audio or stroke template', async () => {

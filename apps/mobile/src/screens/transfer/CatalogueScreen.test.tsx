@@ -14,7 +14,7 @@ async function openCatalogue(mode?: string) {
   return app;
 }
 
-async function reopenCatalogue({ services }: TestApp, mode: string) {
+async function reopenCatalogue({ services }: TestApp, mode?: string) {
   await pressControl('Back');
   services.catalogue.baseUrl = getCatalogueUrl(mode);
   await pressControl('Get collections');
@@ -83,4 +83,20 @@ test('Try again loads the list after a failure', async () => {
   await pressControl('Try again');
 
   expect(await screen.findByText('Street food')).toBeOnTheScreen();
+});
+
+test('a download can still be cancelled after the screen is reopened', async () => {
+  const app = await openCatalogue();
+  const { fileSystem } = app.services;
+  const { writeBase64 } = fileSystem;
+  let resumeWrites = () => {};
+  const resumption = new Promise<void>(resolve => (resumeWrites = resolve));
+  fileSystem.writeBase64 = (path, base64) => resumption.then(() => writeBase64(path, base64));
+  await pressControl('Download Numbers');
+  await reopenCatalogue(app);
+
+  await pressControl('Cancel download of Numbers');
+  resumeWrites();
+
+  expect(await screen.findByText('Download cancelled')).toBeOnTheScreen();
 });

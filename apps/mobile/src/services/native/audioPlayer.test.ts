@@ -53,6 +53,12 @@ test('selects the Playback category, which ignores the silent switch', () => {
   expect(nativeModule.setCategory).toHaveBeenCalledWith('Playback', false);
 });
 
+test('on Android, plays without taking the audio focus from other apps', () => {
+  createPlayer({ platform: 'android' }).playClip(BUNDLED_CLIP);
+
+  expect(nativeModule.setCategory).toHaveBeenCalledWith('Playback', true);
+});
+
 test('leaves the category unchanged during a recording', () => {
   createPlayer({ isRecording: true }).playClip(BUNDLED_CLIP);
 
